@@ -1,0 +1,113 @@
+import { applyChange, editsOf, touchedRows, type Change } from './change';
+import { byId, byPosition, cached, comparePlain, groupBy } from './collections';
+import { DEFAULT_SETTINGS, type Book, type Lineup, type Settings, type Tables } from './model';
+import type { PagesByDay } from './stats';
+
+/** The small tables. Sessions, notes and checklists are read only for the screen that needs them. */
+export const LIBRARY_TABLES = [
+  'lists',
+  'books',
+  'listEntries',
+  'finishedReads',
+  'pacePlans',
+  'settings',
+] as const;
+export type LibraryRows = Pick<Tables, (typeof LIBRARY_TABLES)[number]>;
+
+export type Library = {
+  rows: LibraryRows;
+  books: Map<string, Book>;
+  /** Oldest list first. */
+  lineups: Lineup[];
+  settings: Settings;
+  pagesByDay: PagesByDay;
+};
+
+function lineUp(rows: LibraryRows, books: Map<string, Book>, kept: Lineup[] = []): Lineup[] {
+  const reusable = new Map(kept.map((lineup) => [lineup.list.id, lineup]));
+  const stale = rows.listEntries.filter((entry) => !reusable.has(entry.listId));
+  const entries = groupBy(stale, (entry) => entry.listId);
+  const plans = new Map(rows.pacePlans.map((plan) => [plan.listId, plan]));
+  return [...rows.lists]
+    .sort((a, b) => comparePlain(a.createdAt, b.createdAt) || comparePlain(a.id, b.id))
+    .map(
+      (list) =>
+        reusable.get(list.id) ?? {
+          list,
+          plan: plans.get(list.id) ?? null,
+          slots: byPosition(entries.get(list.id) ?? []).flatMap((entry) => {
+            const book = books.get(entry.bookId);
+            return book ? { entry, book } : [];
+          }),
+        },
+    );
+}
+
+export function buildLibrary(rows: LibraryRows, pagesByDay: PagesByDay = new Map()): Library {
+  const books = byId(rows.books);
+  const settings = rows.settings[0] ?? DEFAULT_SETTINGS;
+  return { rows, books, lineups: lineUp(rows, books), settings, pagesByDay };
+}
+
+function pagesAfter(pagesByDay: PagesByDay, change: Change): PagesByDay {
+  const edits = editsOf(change, 'readingSessions');
+  if (edits.length === 0) return pagesByDay;
+  const result = new Map(pagesByDay);
+  const add = (day: string, pages: number) => {
+    const total = (result.get(day) ?? 0) + pages;
+    if (total === 0) result.delete(day);
+    else result.set(day, total);
+  };
+  for (const { before, after } of edits) {
+    if (before) add(before.date, -before.pages);
+    if (after) add(after.date, after.pages);
+  }
+  return result;
+}
+
+/** The library after a saved change. Untouched lists keep their identity, and so their caches. */
+export function patchLibrary(library: Library, change: Change): Library {
+  if (change.every(({ table }) => table === 'reviewNotes' || table === 'checklistItems')) {
+    return library;
+  }
+  const old = library.rows;
+  const rows: LibraryRows = {
+    lists: applyChange('lists', old.lists, change),
+    books: applyChange('books', old.books, change),
+    listEntries: applyChange('listEntries', old.listEntries, change),
+    finishedReads: applyChange('finishedReads', old.finishedReads, change),
+    pacePlans: applyChange('pacePlans', old.pacePlans, change),
+    settings: applyChange('settings', old.settings, change),
+  };
+  const bookEdits = editsOf(change, 'books');
+  const books = bookEdits.length > 0 ? new Map(library.books) : library.books;
+  for (const { before, after } of bookEdits) {
+    if (after) books.set(after.id, after);
+    else if (before) books.delete(before.id);
+  }
+  const changedBooks = byId(touchedRows(change, 'books'));
+  const changedLists = new Set([
+    ...touchedRows(change, 'lists').map((list) => list.id),
+    ...[
+      ...touchedRows(change, 'listEntries'),
+      ...touchedRows(change, 'pacePlans'),
+      ...rows.listEntries.filter((entry) => changedBooks.has(entry.bookId)),
+    ].map((row) => row.listId),
+  ]);
+  const kept = library.lineups.filter(({ list }) => !changedLists.has(list.id));
+  return {
+    rows,
+    books,
+    lineups: lineUp(rows, books, kept),
+    settings: rows.settings[0] ?? DEFAULT_SETTINGS,
+    pagesByDay: pagesAfter(library.pagesByDay, change),
+  };
+}
+
+export const findLineup = (library: Library, listId: string | undefined): Lineup | undefined =>
+  library.lineups.find(({ list }) => list.id === listId);
+
+export const lineupsWith = (library: Library, bookId: string): Lineup[] =>
+  library.lineups.filter(({ slots }) => slots.some(({ book }) => book.id === bookId));
+
+export const bookIdsIn = cached(({ slots }: Lineup) => new Set(slots.map(({ book }) => book.id)));

@@ -1,0 +1,164 @@
+import { z } from 'zod';
+
+import type { Day } from './days';
+import { day, LIMITS, seriesNumber, text, whole } from './fields';
+
+export const SCHEMA_VERSION = 1;
+
+export const LIST_TYPES = ['series', 'theme', 'exam', 'yearly', 'custom'] as const;
+export const ROLES = ['prequel', 'main', 'side'] as const;
+export const PRIORITIES = ['high', 'medium', 'low'] as const;
+export const STATUSES = [
+  'planned',
+  'reading',
+  'paused',
+  'dropped',
+  'finished',
+  'reviewed',
+] as const;
+export const ORDERS = ['mine', 'recommended'] as const;
+export const PACE_MODES = ['dailyPages', 'targetDate'] as const;
+
+const id = z.string().regex(/^[\w-]{1,64}$/, 'Not an id.');
+const time = z.iso.datetime();
+const count = z.int().min(0);
+const page = whole(0, LIMITS.totalPages);
+
+/** Every table's row, parents before children. Forms and backups are checked by these fields. */
+export const rowSchemas = {
+  lists: z.object({
+    id,
+    name: text(1, LIMITS.listName),
+    type: z.enum(LIST_TYPES),
+    description: text(0, LIMITS.description).nullable(),
+    targetDate: day.nullable(),
+    activeOrder: z.enum(ORDERS),
+    createdAt: time,
+    updatedAt: time,
+  }),
+  books: z.object({
+    id,
+    title: text(1, LIMITS.title),
+    author: text(0, LIMITS.name).nullable(),
+    seriesName: text(0, LIMITS.name).nullable(),
+    seriesNumber: seriesNumber.nullable(),
+    role: z.enum(ROLES),
+    topics: z.array(text(1, LIMITS.topic)).max(LIMITS.topics, `Use up to ${LIMITS.topics} topics.`),
+    difficulty: whole(1, 5).nullable(),
+    totalPages: whole(1, LIMITS.totalPages),
+    priority: z.enum(PRIORITIES),
+    status: z.enum(STATUSES),
+    rereadCount: count,
+    currentPage: page,
+    startedAt: day.nullable(),
+    finishedAt: day.nullable(),
+    createdAt: time,
+  }),
+  listEntries: z.object({ id, listId: id, bookId: id, position: count }),
+  readingSessions: z.object({
+    id,
+    bookId: id,
+    date: day,
+    fromPage: page,
+    toPage: page,
+    pages: whole(1, LIMITS.totalPages),
+    readNumber: count,
+  }),
+  finishedReads: z.object({
+    id,
+    bookId: id,
+    readNumber: count,
+    startedAt: day.nullable(),
+    finishedAt: day.nullable(),
+  }),
+  pacePlans: z.object({
+    id,
+    listId: id,
+    mode: z.enum(PACE_MODES),
+    dailyPages: whole(1, LIMITS.dailyPages).nullable(),
+    targetDate: day.nullable(),
+    active: z.boolean(),
+    updatedAt: time,
+  }),
+  reviewNotes: z.object({ id, bookId: id, text: text(0, LIMITS.note), updatedAt: time }),
+  checklistItems: z.object({
+    id,
+    bookId: id,
+    text: text(1, LIMITS.checklistItem),
+    generated: z.boolean(),
+    done: z.boolean(),
+    position: count,
+  }),
+  settings: z.object({
+    id: z.literal('settings'),
+    yearGoalBooks: whole(1, LIMITS.goalBooks).nullable(),
+    yearGoalPages: whole(1, LIMITS.goalPages).nullable(),
+    comfortPagesPerDay: whole(1, LIMITS.dailyPages),
+    weekStart: whole(1, 7),
+    lastExportAt: time.nullable(),
+    schemaVersion: count,
+  }),
+};
+
+export type Table = keyof typeof rowSchemas;
+type Rows = { [T in Table]: z.infer<(typeof rowSchemas)[T]> };
+export type Row<T extends Table> = Rows[T] & { id: string };
+export type Tables = { [T in Table]: Row<T>[] };
+
+export const TABLES = Object.keys(rowSchemas) as Table[];
+
+export type List = Rows['lists'];
+export type Book = Rows['books'];
+export type ListEntry = Rows['listEntries'];
+export type ReadingSession = Rows['readingSessions'];
+export type FinishedRead = Rows['finishedReads'];
+export type PacePlan = Rows['pacePlans'];
+export type ReviewNote = Rows['reviewNotes'];
+export type ChecklistItem = Rows['checklistItems'];
+export type Settings = Rows['settings'];
+
+export type ListType = List['type'];
+export type Order = List['activeOrder'];
+export type Role = Book['role'];
+export type Priority = Book['priority'];
+export type Status = Book['status'];
+
+/** A book with all that belongs to it. The rules of reading take one and return the next. */
+export type BookRecord = {
+  book: Book;
+  sessions: ReadingSession[];
+  reads: FinishedRead[];
+  notes: ReviewNote[];
+  items: ChecklistItem[];
+};
+
+/** A book in its place in a list. */
+export type Slot = { entry: ListEntry; book: Book };
+
+/** A list with its books, in My order, and its plan. */
+export type Lineup = { list: List; slots: Slot[]; plan: PacePlan | null };
+
+/** All that a rule may know of the world. Each `stamp` is later than the one before. */
+export type Moment = { today: Day; stamp: () => string; newId: () => string };
+
+export const DEFAULT_SETTINGS: Settings = {
+  id: 'settings',
+  yearGoalBooks: null,
+  yearGoalPages: null,
+  comfortPagesPerDay: 40,
+  weekStart: 1,
+  lastExportAt: null,
+  schemaVersion: SCHEMA_VERSION,
+};
+
+export const emptyTables = (): Tables => ({
+  lists: [],
+  books: [],
+  listEntries: [],
+  readingSessions: [],
+  finishedReads: [],
+  pacePlans: [],
+  reviewNotes: [],
+  checklistItems: [],
+  settings: [DEFAULT_SETTINGS],
+});

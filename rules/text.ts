@@ -1,0 +1,58 @@
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+export const compareText = collator.compare;
+
+// These letters carry their accent in their shape, so normalising leaves it on.
+const STROKED: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** The form in which text is searched and matched: no case, accents or stray spaces. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[øłđıßæœ]/g, (letter) => STROKED[letter] ?? letter)
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** An emoji is one character to a reader and to SQLite, but two to `length`. */
+export const characterCount = (text: string): number =>
+  text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '_').length;
+
+/** SQLite cannot hold a NUL or half an emoji. */
+export const storable = (text: string): string =>
+  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (match) =>
+    match.length === 2 ? match : '',
+  );
+
+export const oneLine = (text: string): string =>
+  text
+    .replace(/\u200b/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/**
+ * Gives each text its place in the locale's collation, with no text last. Collating is a native
+ * call on Hermes, so each distinct text is collated once and sorts compare the numbers.
+ */
+export function textRanks(texts: (string | null)[]): (text: string | null) => number {
+  const distinct = [...new Set(texts)].filter((text) => text !== null);
+  const sorted = [...new Set(distinct.map(nameKey))].sort(compareText);
+  const places = new Map(sorted.map((key, place) => [key, place]));
+  const ranks = new Map<string | null, number | undefined>(
+    distinct.map((text) => [text, places.get(nameKey(text))]),
+  );
+  return (text) => ranks.get(text) ?? sorted.length;
+}
+
+/** Series and author names are the same name whatever their case and outer spaces. */
+export const nameKey = (name: string | null): string => name?.trim().toLowerCase() ?? '';

@@ -1,0 +1,4 @@
+export { AppShell as default } from '@/components/shell/AppShell';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };

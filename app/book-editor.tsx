@@ -1,0 +1,1 @@
+export { BookEditorScreen as default } from '@/components/book-editor/BookEditorScreen';

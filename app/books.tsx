@@ -1,0 +1,1 @@
+export { AllBooksScreen as default } from '@/components/lists/AllBooksScreen';

@@ -1,0 +1,1 @@
+export { PaceScreen as default } from '@/components/pace/PaceScreen';

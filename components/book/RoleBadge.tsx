@@ -1,0 +1,14 @@
+import { AppText } from '@/components/ui/AppText';
+import { ROLE_LABELS } from '@/formats/labels';
+import { useColors } from '@/hooks/useColors';
+import type { Role } from '@/rules/model';
+
+import { tagStyle } from './tagStyle';
+
+export function RoleBadge({ bookRole }: { bookRole: Role }) {
+  return (
+    <AppText type="tag" color={bookRole} style={[tagStyle, { borderColor: useColors()[bookRole] }]}>
+      {ROLE_LABELS[bookRole]}
+    </AppText>
+  );
+}

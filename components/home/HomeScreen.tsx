@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageList } from '@/components/ui/PageList';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useSay, useToday } from '@/hooks/calendar';
+import { useLibrary, useRows } from '@/hooks/data';
+import { homeOrder, pagesLoggedIn } from '@/rules/today';
+
+import { ListCard } from './ListCard';
+import { TodaySummary } from './TodaySummary';
+
+export function HomeScreen() {
+  const say = useSay();
+  const today = useToday();
+  const { lineups } = useLibrary();
+  const sessions = useRows('readingSessions', { field: 'date', values: [today] });
+  const ordered = useMemo(() => homeOrder(lineups), [lineups]);
+  return (
+    <TabScreen title="Home" subtitle={say.longDate(today)}>
+      {sessions && (
+        <PageList
+          data={ordered}
+          initialNumToRender={3}
+          windowSize={3}
+          keyExtractor={({ list }) => list.id}
+          renderItem={({ item }) => (
+            <ListCard lineup={item} loggedToday={pagesLoggedIn(item, sessions)} />
+          )}
+          ListHeaderComponent={lineups.length > 0 ? <TodaySummary /> : null}
+          ListEmptyComponent={
+            <EmptyState
+              icon="library-outline"
+              title="What will you read next?"
+              message="Put a series, a theme or your exam reading in a list. You will see which book comes next, and when you will be done."
+            >
+              <Button
+                title="Create your first list"
+                icon="add"
+                onPress={() => router.navigate('/list-editor')}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+    </TabScreen>
+  );
+}

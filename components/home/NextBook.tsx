@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { readUpTo } from '@/actions/reading';
+import { BookTile } from '@/components/book/BookTile';
+import { TargetPassed } from '@/components/pace/TargetPassed';
+import { useReadingSheets } from '@/components/reading/useReadingSheets';
+import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/metrics';
+import { bylinePhrase, goalPhrase, loggedPhrase, pagePhrase } from '@/formats/phrases';
+import { useSay, useToday } from '@/hooks/calendar';
+import { useRun } from '@/hooks/useRun';
+import type { Book, Lineup } from '@/rules/model';
+import { targetPassed } from '@/rules/pace';
+import { pagesLeft } from '@/rules/status';
+import { dailyGoal } from '@/rules/today';
+
+type Props = { lineup: Lineup; book: Book; loggedToday: number };
+
+export function NextBook({ lineup, book, loggedToday }: Props) {
+  const say = useSay();
+  const today = useToday();
+  const run = useRun();
+  const sheets = useReadingSheets();
+  const goal = dailyGoal(lineup, loggedToday, today);
+  const byline = bylinePhrase(book, say);
+  const atEnd = book.status === 'reading' && pagesLeft(book) === 0;
+  const page = goal?.toPage ?? book.currentPage;
+  const pages = page - book.currentPage;
+
+  async function logGoal() {
+    const message = loggedPhrase({ kind: 'advance', page, pages }, book, say);
+    const saved = await run(readUpTo(book.id, page), message);
+    if (saved && page === book.totalPages) sheets.finish({ ...book, currentPage: page });
+  }
+
+  return (
+    <>
+      <Touchable
+        label={`Next up: ${book.title}, ${pagePhrase(book, say)}`}
+        onPress={() => router.navigate(`/book/${book.id}`)}
+        style={styles.book}
+      >
+        <BookTile book={book} width={52} />
+        <Box fill gap="xs">
+          <AppText type="heading" numberOfLines={2}>
+            {book.title}
+          </AppText>
+          {byline !== '' && (
+            <AppText type="caption" color="inkSoft" numberOfLines={1}>
+              {byline}
+            </AppText>
+          )}
+          <ProgressBar label="Progress" value={book.currentPage} max={book.totalPages} />
+          <AppText type="caption" color="inkSoft">
+            {pagePhrase(book, say)}
+          </AppText>
+        </Box>
+      </Touchable>
+      <Box gap="sm" style={styles.today}>
+        {goal && (
+          <AppText type="strong" color={goal.met ? 'goodInk' : 'ink'}>
+            {goalPhrase(goal, book, say)}
+          </AppText>
+        )}
+        {goal?.overflow && (
+          <AppText type="label" color="inkSoft" numberOfLines={3}>
+            {`That ends this book. Then ${say.count(goal.overflow.pages, 'more page')}, starting “${goal.overflow.book.title}”.`}
+          </AppText>
+        )}
+        {targetPassed(lineup, today) && <TargetPassed list={lineup.list} />}
+        <Box wrap gap="sm">
+          {pages > 0 && (
+            <Button
+              title={`Log ${say.count(pages, 'page')}`}
+              about={book.title}
+              icon="checkmark"
+              grow
+              onPress={logGoal}
+            />
+          )}
+          {atEnd && (
+            <Button
+              title="Mark finished"
+              about={book.title}
+              icon="flag"
+              grow
+              onPress={() => sheets.finish(book)}
+            />
+          )}
+          <Button
+            title="Log pages"
+            about={book.title}
+            variant="tinted"
+            grow
+            onPress={() => sheets.log(book)}
+          />
+        </Box>
+      </Box>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  book: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingHorizontal: SPACE.lg },
+  today: { padding: SPACE.lg, paddingTop: SPACE.md },
+});

@@ -1,0 +1,113 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { addBooks } from '@/actions/books';
+import { GoneScreen } from '@/components/shell/GoneScreen';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choices';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageList } from '@/components/ui/PageList';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { SPACE } from '@/constants/metrics';
+import { optionsOf, SORT_LABELS } from '@/formats/labels';
+import { useSay } from '@/hooks/calendar';
+import { useLibrary, useLineup } from '@/hooks/data';
+import { useRun } from '@/hooks/useRun';
+import { bookIdsIn } from '@/rules/library';
+import { browseBooks, searchBooks } from '@/rules/search';
+import type { SortKey } from '@/rules/sorting';
+
+import { BookRow } from './BookRow';
+
+const SORTS = [{ value: null, label: 'Newest' }, ...optionsOf(SORT_LABELS)];
+
+/** With a `listId`, this picks books for that list. */
+export function AllBooksScreen() {
+  const { listId } = useLocalSearchParams<{ listId?: string }>();
+  const say = useSay();
+  const run = useRun();
+  const { books } = useLibrary().rows;
+  const lineup = useLineup(listId);
+  const [query, setQuery] = useState('');
+  const [sort, setSort] = useState<SortKey | null>(null);
+  const [picked, setPicked] = useState<string[]>([]);
+  const leave = useLeaveGuard(picked.length > 0);
+
+  const sought = useDeferredValue(query);
+  const sorted = useMemo(() => browseBooks(books, sort), [books, sort]);
+  const found = useMemo(() => searchBooks(sorted, sought), [sorted, sought]);
+  const pick = useCallback(
+    (id: string, on: boolean) =>
+      setPicked((ids) => (on ? [...ids, id] : ids.filter((other) => other !== id))),
+    [],
+  );
+  if (listId && !lineup) return <GoneScreen what="list" />;
+
+  const amount = say.count(picked.length, 'book');
+  async function add(target: string) {
+    const additions = picked.map((bookId) => ({ bookId }));
+    if (await run(addBooks(target, additions), `Added ${amount}`)) await leave();
+  }
+
+  const footer = lineup ? (
+    <Button
+      title={`Add ${amount}`}
+      grow
+      disabled={picked.length === 0}
+      onPress={() => add(lineup.list.id)}
+    />
+  ) : (
+    <Button
+      title="New book"
+      icon="add"
+      variant="tinted"
+      grow
+      onPress={() => router.navigate('/book-editor')}
+    />
+  );
+  return (
+    <Screen fixed footer={footer}>
+      <Box gap="md" style={styles.controls}>
+        <SearchField label="Search books" value={query} onChangeText={setQuery} />
+        <Choices strip label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+      </Box>
+      <PageList
+        data={found}
+        initialNumToRender={6}
+        windowSize={3}
+        keyExtractor={(book) => book.id}
+        renderItem={({ item: book }) => (
+          <BookRow
+            book={book}
+            onPick={lineup && pick}
+            picked={picked.includes(book.id)}
+            inList={lineup !== undefined && bookIdsIn(lineup).has(book.id)}
+          />
+        )}
+        ListEmptyComponent={
+          books.length > 0 ? (
+            <EmptyState
+              icon="search"
+              title="No books match"
+              message="Search by title, series, author or topic."
+            />
+          ) : (
+            <EmptyState
+              icon="book-outline"
+              title="No books yet"
+              message="Every book you add to a list is kept here."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+});

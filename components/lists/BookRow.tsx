@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { BookLine } from '@/components/book/BookLine';
+import { Card } from '@/components/ui/Card';
+import { CardButton } from '@/components/ui/CardButton';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { STATUS_LABELS } from '@/formats/labels';
+import { bylinePhrase, dotted } from '@/formats/phrases';
+import { useSay } from '@/hooks/calendar';
+import type { Book } from '@/rules/model';
+
+type Props = {
+  book: Book;
+  /** Makes the row a checkbox. */
+  onPick?: (id: string, picked: boolean) => void;
+  picked: boolean;
+  inList: boolean;
+};
+
+export const BookRow = memo(function BookRow({ book, onPick, picked, inList }: Props) {
+  const say = useSay();
+  const note = inList ? 'Already in this list' : say.count(book.totalPages, 'page');
+  const label = dotted(book.title, bylinePhrase(book, say), STATUS_LABELS[book.status], note);
+  const line = <BookLine book={book} note={note} />;
+  return onPick ? (
+    <Card>
+      <CheckRow
+        label={label}
+        checked={picked || inList}
+        disabled={inList}
+        onChange={(on) => onPick(book.id, on)}
+      >
+        {line}
+      </CheckRow>
+    </Card>
+  ) : (
+    <CardButton label={label} onPress={() => router.navigate(`/book/${book.id}`)}>
+      {line}
+    </CardButton>
+  );
+});

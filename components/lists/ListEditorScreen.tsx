@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { createList, deleteList, updateList } from '@/actions/lists';
+import { GoneScreen } from '@/components/shell/GoneScreen';
+import { Button } from '@/components/ui/Button';
+import { Choices } from '@/components/ui/Choices';
+import { DateField } from '@/components/ui/DateField';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { LIST_TYPE_LABELS, optionsOf } from '@/formats/labels';
+import { useToday } from '@/hooks/calendar';
+import { useLineup } from '@/hooks/data';
+import { useForm } from '@/hooks/useForm';
+import { useRun } from '@/hooks/useRun';
+import { listDraft, listForm } from '@/rules/forms';
+import type { List } from '@/rules/model';
+
+export function ListEditorScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const list = useLineup(id)?.list;
+  const today = useToday();
+  const run = useRun();
+  const confirm = useConfirm();
+  const form = useForm(listForm, listDraft(list));
+  const leave = useLeaveGuard(form.dirty);
+  if (id && !list) return <GoneScreen what="list" />;
+
+  const save = () =>
+    form.submit(async (details) => {
+      if (list) return (await run(updateList(list.id, details))) && leave();
+      const created = (await run(createList(details)))?.[0]?.after;
+      return created && leave(() => router.replace(`/list/${created.id}`));
+    });
+
+  async function remove({ id: listId, name }: List) {
+    const agreed = await confirm({
+      title: `Delete “${name}”?`,
+      message: 'Its order and its plan go with it. Its books and their progress stay in All books.',
+      action: 'Delete',
+    });
+    if (agreed && (await run(deleteList(listId), `Deleted “${name}”`)))
+      await leave(router.dismissAll);
+  }
+
+  return (
+    <Screen footer={<Button title="Save" grow onPress={save} />}>
+      <TextField label="Name" autoFocus={!list} autoCapitalize="words" {...form.field('name')} />
+      <Choices label="Type" options={optionsOf(LIST_TYPE_LABELS)} {...form.choice('type')} />
+      <TextField label="Description" multiline {...form.field('description')} />
+      <DateField
+        label="Target date"
+        hint="Optional. The Pace Planner starts from it."
+        min={today}
+        error={form.errors.targetDate}
+        onClear={() => form.set({ targetDate: null })}
+        {...form.choice('targetDate')}
+      />
+      {list && (
+        <Button
+          title="Delete list"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => remove(list)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+
+import { BookTile } from '@/components/book/BookTile';
+import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACE } from '@/constants/metrics';
+import { ROLE_LABELS } from '@/formats/labels';
+import { rowProblem, type CheckedRow, type PreviewRow } from '@/formats/paste/preview';
+import { bylinePhrase, dotted } from '@/formats/phrases';
+import { useSay } from '@/hooks/calendar';
+import { useSheets } from '@/hooks/sheets';
+import { readWhole } from '@/rules/fields';
+import { unsavedBook } from '@/rules/forms';
+
+import { RowSheet } from './RowSheet';
+
+type Props = { checked: CheckedRow; onChange: (row: PreviewRow) => void };
+
+export const PreviewCard = memo(function PreviewCard({ checked, onChange }: Props) {
+  const { row, draft, included, twin, reused, inList } = checked;
+  const say = useSay();
+  const sheets = useSheets();
+  const book = reused ?? {
+    ...unsavedBook(draft),
+    title: draft.title,
+    author: draft.author || null,
+    totalPages: readWhole(draft.totalPages),
+  };
+  const pages = Number.isNaN(book.totalPages)
+    ? 'No page count'
+    : say.count(book.totalPages, 'page');
+  const facts = dotted(ROLE_LABELS[book.role], pages, bylinePhrase(book, say));
+  // A missing page count is asked for once, above the rows.
+  const problem = included && draft.totalPages.trim() !== '' ? rowProblem(checked) : null;
+  const skipped = row.skipped && !included ? `Left out: ${row.skipped.toLowerCase()}` : null;
+  const known =
+    reused && (inList ? 'Already in this list' : 'Uses the book already in your library');
+  const remark = problem ?? skipped ?? known;
+
+  return (
+    <Card style={{ paddingVertical: SPACE.sm, paddingRight: SPACE.xs, gap: 0 }}>
+      <Box row>
+        <CheckRow
+          label={dotted(book.title, !skipped && facts, remark)}
+          checked={included}
+          disabled={inList}
+          onChange={(on) => onChange({ ...row, included: on })}
+        >
+          {!skipped && <BookTile book={book} width={32} />}
+          <Box fill>
+            <AppText type="strong" numberOfLines={3}>
+              {book.title}
+            </AppText>
+            {!skipped && (
+              <AppText type="caption" color="inkSoft">
+                {facts}
+              </AppText>
+            )}
+            {remark ? (
+              <AppText type="tag" color={problem ? 'dangerInk' : 'cautionInk'}>
+                {remark}
+              </AppText>
+            ) : null}
+          </Box>
+        </CheckRow>
+        <IconButton
+          icon="create-outline"
+          label={`Edit: ${draft.title}`}
+          onPress={() => sheets.open(<RowSheet row={row} onChange={onChange} />)}
+        />
+      </Box>
+      {twin && (
+        <Button
+          title={row.asNew ? 'Use the existing book' : 'Add as a new book'}
+          about={draft.title}
+          variant="text"
+          onPress={() => onChange({ ...row, asNew: !row.asNew })}
+        />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,95 @@
+import { StyleSheet } from 'react-native';
+
+import { adoptOrder } from '@/actions/entries';
+import { updateList } from '@/actions/lists';
+import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet, pickItems } from '@/components/ui/MenuSheet';
+import { Segments } from '@/components/ui/Segments';
+import { SPACE, TARGET } from '@/constants/metrics';
+import { optionsOf, ORDER_LABELS, SORT_LABELS } from '@/formats/labels';
+import { useSheets } from '@/hooks/sheets';
+import { useRun } from '@/hooks/useRun';
+import { useTextScale } from '@/platform/textScale';
+import type { List, Order } from '@/rules/model';
+import type { Step } from '@/rules/path';
+import type { SortKey } from '@/rules/sorting';
+
+const SORTS = [{ value: null, label: 'Reading order' }, ...optionsOf(SORT_LABELS)];
+
+type Props = {
+  list: List;
+  steps: Step[];
+  sort: SortKey | null;
+  onSort: (sort: SortKey | null) => void;
+};
+
+export function OrderBar({ list, steps, sort, onSort }: Props) {
+  const run = useRun();
+  const sheets = useSheets();
+  // With large text the bar would leave no room for the books, so its caption goes.
+  const roomy = useTextScale() <= 1.4;
+
+  function show(activeOrder: Order | null) {
+    onSort(null);
+    return activeOrder && run(updateList(list.id, { activeOrder }));
+  }
+
+  async function adopt() {
+    const ids = steps.map(({ slot }) => slot.entry.id);
+    if (await run(adoptOrder(list.id, ids), 'Saved as my order')) onSort(null);
+  }
+
+  const mine = sort === null && list.activeOrder === 'mine';
+  const recommendedBy =
+    list.type === 'theme' ? 'By priority, then difficulty' : 'By role and number';
+  const caption = sort ? `Sorted by ${SORT_LABELS[sort].toLowerCase()}` : recommendedBy;
+  const menu = (
+    <MenuSheet
+      title="Sort by"
+      subtitle="A sort does not change Next up."
+      items={pickItems(SORTS, sort, onSort)}
+    />
+  );
+  return (
+    <Box style={styles.bar}>
+      <Box row gap="xs">
+        <Box fill>
+          <Segments
+            label="Order"
+            options={optionsOf(ORDER_LABELS)}
+            value={sort ? null : list.activeOrder}
+            onChange={show}
+          />
+        </Box>
+        <IconButton
+          icon="swap-vertical"
+          label="Sort"
+          solid={sort !== null}
+          onPress={() => sheets.open(menu)}
+        />
+      </Box>
+      <Box row style={roomy && styles.caption}>
+        {roomy && (
+          <AppText type="caption" color="inkSoft">
+            {mine ? 'Hold a book, then drag to move it.' : caption}
+          </AppText>
+        )}
+        {!mine && (
+          <Button
+            title={sort ? 'Save as my order' : 'Copy to my order'}
+            variant="text"
+            onPress={adopt}
+          />
+        )}
+      </Box>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
+  caption: { minHeight: TARGET, justifyContent: 'space-between' },
+});

@@ -1,0 +1,140 @@
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { SPACE } from '@/constants/metrics';
+import { haptics } from '@/platform/haptics';
+import { useTextScale } from '@/platform/textScale';
+import type { Path, Step } from '@/rules/path';
+
+import { Banner } from './Banner';
+import { stepLayout } from './stepLayout';
+import { StepRow } from './StepRow';
+import type { ActionsFor, Move } from './useStepActions';
+
+/** A finger must travel this far before a drag takes it, so that a flick only scrolls. */
+const DRAG_SLOP = 12;
+const SETTLE = {
+  damping: 40,
+  mass: 0.4,
+  stiffness: 900,
+  overshootClamping: true,
+  energyThreshold: 1e-4,
+};
+
+const keyOf = (step: Step) => step.slot.entry.id;
+
+type Props = { path: Path; header: ReactElement; actionsFor: ActionsFor; onMove: Move | null };
+
+/** The only user of the drag library. */
+export function PathList({ path, header, actionsFor, onMove }: Props) {
+  const { steps, deadline } = path;
+  const { width, height } = useWindowDimensions();
+  const scale = useTextScale();
+  const layout = useMemo(() => stepLayout(path, width, scale), [path, width, scale]);
+  const list = useRef<FlatList<Step>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  // Opens at the next book, under the one before it, unless it is in view from the top.
+  const [opening] = useState(() => {
+    const index = steps.findIndex((step) => step.isNext);
+    const offset = layout.rows[index]?.offset ?? 0;
+    return offset * scale > height / 4 ? { index: index - 1, offset: offset - height / 10 } : null;
+  });
+  const measured = headerHeight > 0;
+  const scrollToNext = useEffectEvent(() => {
+    if (opening)
+      list.current?.scrollToOffset({ offset: headerHeight + opening.offset, animated: false });
+  });
+  useEffect(() => {
+    if (measured) scrollToNext();
+  }, [measured]);
+
+  const movable = onMove !== null;
+  const renderItem = useCallback(
+    ({ item: step, drag, isActive }: RenderItemParams<Step>) => {
+      const { heading, index } = step;
+      const row = layout.rows[index];
+      return (
+        <>
+          {deadline?.index === index && (
+            <Banner height={layout.bannerHeight} deadline={deadline.date} hidden={isActive} />
+          )}
+          {heading && (
+            <Banner height={layout.bannerHeight} series={heading.series ?? 'Other books'} />
+          )}
+          <StepRow
+            step={step}
+            count={steps.length}
+            height={row?.height ?? 0}
+            titleLines={row?.titleLines ?? 1}
+            captionLines={layout.captionLines}
+            lifted={isActive}
+            onDrag={movable ? drag : undefined}
+            actionsFor={actionsFor}
+          />
+        </>
+      );
+    },
+    [layout, deadline, steps.length, movable, actionsFor],
+  );
+
+  return (
+    <DraggableFlatList
+      ref={list}
+      testID="reading-path"
+      data={steps}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => {
+        const { offset = 0, length = 0 } = layout.rows[index] ?? {};
+        return { index, length, offset: offset + headerHeight };
+      }}
+      initialScrollIndex={opening?.index}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      activationDistance={DRAG_SLOP}
+      autoscrollThreshold={60}
+      animationConfig={SETTLE}
+      onDragBegin={haptics.lift}
+      onDragEnd={({ from, to }) => {
+        const step = steps[from];
+        haptics.drop();
+        if (step) void onMove?.(keyOf(step), to);
+      }}
+      ListHeaderComponent={
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+      }
+      ListFooterComponent={
+        deadline?.index === steps.length ? (
+          <Banner height={layout.bannerHeight} deadline={deadline.date} />
+        ) : null
+      }
+      containerStyle={styles.fill}
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingBottom: SPACE.md },
+  // Lets the last row's menu scroll clear of a toast.
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: 72 },
+});

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderButtons } from '@/components/ui/HeaderButtons';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { Screen } from '@/components/ui/Screen';
+import { useToday } from '@/hooks/calendar';
+import { useSheets } from '@/hooks/sheets';
+import { useReorder } from '@/hooks/useReorder';
+import type { Lineup } from '@/rules/model';
+import { readingPath } from '@/rules/path';
+import type { SortKey } from '@/rules/sorting';
+
+import { OrderBar } from './OrderBar';
+import { PathList } from './PathList';
+import { PathSummary } from './PathSummary';
+import { useStepActions } from './useStepActions';
+
+export function ReadingPath({ saved }: { saved: Lineup }) {
+  const today = useToday();
+  const sheets = useSheets();
+  const { lineup, move } = useReorder(saved);
+  const [sort, setSort] = useState<SortKey | null>(null);
+  const path = useMemo(() => readingPath(lineup, sort, today), [lineup, sort, today]);
+  const listId = lineup.list.id;
+  const movable = sort === null && lineup.list.activeOrder === 'mine';
+  const actionsFor = useStepActions(listId, path.steps, move);
+
+  const open = (pathname: '/book-editor' | '/paste' | '/books' | '/export') => () =>
+    router.navigate({ pathname, params: { listId } });
+  const waysToAdd: MenuItem[] = [
+    { icon: 'create-outline', title: 'New book', onPress: open('/book-editor') },
+    {
+      icon: 'clipboard-outline',
+      title: 'Paste a list',
+      detail: 'A whole series at once',
+      onPress: open('/paste'),
+    },
+    { icon: 'book-outline', title: 'Pick existing books', onPress: open('/books') },
+  ];
+  const edit = () => router.navigate({ pathname: '/list-editor', params: { id: listId } });
+  const empty = lineup.slots.length === 0;
+
+  return (
+    <Screen
+      fixed={!empty}
+      footer={
+        <>
+          <Button
+            title="Add book"
+            icon="add"
+            grow
+            onPress={() => sheets.open(<MenuSheet title="Add book" items={waysToAdd} />)}
+          />
+          <Button
+            title="Pace Planner"
+            icon="speedometer-outline"
+            variant="tinted"
+            grow
+            onPress={() => router.navigate(`/pace/${listId}`)}
+          />
+        </>
+      }
+    >
+      <HeaderButtons
+        buttons={[
+          { icon: 'share-outline', label: 'Export this list', onPress: open('/export') },
+          { icon: 'create-outline', label: 'Edit list', onPress: edit },
+        ]}
+      />
+      {empty ? (
+        <>
+          <PathSummary lineup={lineup} />
+          <EmptyState
+            icon="book-outline"
+            title="Add a book"
+            message="Enter one, or paste a whole series with one book on each line."
+          >
+            {waysToAdd.map(({ icon, title, onPress }) => (
+              <Button key={title} icon={icon} title={title} variant="tinted" onPress={onPress} />
+            ))}
+          </EmptyState>
+        </>
+      ) : (
+        <>
+          <OrderBar list={lineup.list} steps={path.steps} sort={sort} onSort={setSort} />
+          <PathList
+            path={path}
+            header={<PathSummary lineup={lineup} />}
+            actionsFor={actionsFor}
+            onMove={movable ? move : null}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

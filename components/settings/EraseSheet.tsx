@@ -1,0 +1,40 @@
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useSheets } from '@/hooks/sheets';
+import { useBusy } from '@/hooks/useBusy';
+import { useForm } from '@/hooks/useForm';
+import { useTransfer } from '@/hooks/useTransfer';
+import { eraseForm } from '@/rules/forms';
+
+export function EraseSheet() {
+  const { close } = useSheets();
+  const { erase } = useTransfer();
+  const [busy, whileBusy] = useBusy();
+  const form = useForm(eraseForm, { word: '' });
+  const confirm = () => form.submit(async () => (await whileBusy(erase)) && close());
+  return (
+    <Sheet
+      title="Erase all data"
+      footer={
+        <>
+          <Button title="Cancel" variant="tinted" grow onPress={close} />
+          <Button title="Erase" variant="danger" grow busy={busy} onPress={confirm} />
+        </>
+      }
+    >
+      <AppText>
+        Every list, book, session, note and setting is removed from this phone. This cannot be
+        undone.
+      </AppText>
+      <TextField
+        label="Type ERASE"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+        {...form.field('word')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+
+import { updateSettings } from '@/actions/settings';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { MenuSheet, pickItems } from '@/components/ui/MenuSheet';
+import { NumberSheet } from '@/components/ui/NumberSheet';
+import { Section } from '@/components/ui/Section';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { dotted, lastBackupPhrase, perDay } from '@/formats/phrases';
+import { useSay } from '@/hooks/calendar';
+import { useLibrary } from '@/hooks/data';
+import { useSheets } from '@/hooks/sheets';
+import { useGuarded, useRun } from '@/hooks/useRun';
+import { APP_VERSION, shareFeedback } from '@/platform/feedback';
+import { LIMITS } from '@/rules/fields';
+
+import { EraseSheet } from './EraseSheet';
+import { GoalSheet } from './GoalSheet';
+
+export function SettingsScreen() {
+  const say = useSay();
+  const run = useRun();
+  const guarded = useGuarded();
+  const { open } = useSheets();
+  const { yearGoalBooks, yearGoalPages, comfortPagesPerDay, weekStart, lastExportAt } =
+    useLibrary().settings;
+  const goal = dotted(
+    yearGoalBooks !== null && say.count(yearGoalBooks, 'book'),
+    yearGoalPages !== null && say.count(yearGoalPages, 'page'),
+  );
+
+  const editLimit = () =>
+    open(
+      <NumberSheet
+        title="Comfort limit"
+        subtitle="You are warned when your plans add up to more."
+        label="Pages per day"
+        min={1}
+        max={LIMITS.dailyPages}
+        initial={comfortPagesPerDay}
+        onSave={(pages) => run(updateSettings({ comfortPagesPerDay: pages }))}
+      />,
+    );
+
+  function editWeekStart() {
+    const days = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: say.weekday(value) }));
+    const items = pickItems(days, weekStart, (day) => run(updateSettings({ weekStart: day })));
+    open(<MenuSheet title="Week start day" items={items} />);
+  }
+
+  return (
+    <TabScreen title="Settings" subtitle="No account, no network" scroll>
+      <Section icon="book" title="Reading">
+        <Card flush>
+          <LinkRow
+            icon="trophy-outline"
+            title="Yearly goal"
+            detail={goal || 'Not set'}
+            trailing="chevron-forward"
+            onPress={() => open(<GoalSheet />)}
+          />
+          <LinkRow
+            icon="speedometer-outline"
+            title="Comfort limit"
+            detail={perDay(comfortPagesPerDay, say)}
+            trailing="chevron-forward"
+            onPress={editLimit}
+          />
+          <LinkRow
+            icon="calendar-outline"
+            title="Week start day"
+            detail={say.weekday(weekStart)}
+            trailing="chevron-forward"
+            onPress={editWeekStart}
+          />
+        </Card>
+      </Section>
+      <Section icon="lock-closed" title="Your data">
+        <Card>
+          <AppText>
+            Your data lives only on this phone. If you lose the phone or remove the app, it is gone,
+            unless you have exported a backup and kept it somewhere else.
+          </AppText>
+        </Card>
+        <Card flush>
+          <LinkRow
+            icon="share-outline"
+            title="Export / Backup"
+            detail={lastBackupPhrase(lastExportAt, say)}
+            trailing="chevron-forward"
+            onPress={() => router.navigate('/export')}
+          />
+        </Card>
+      </Section>
+      <Section icon="information-circle" title="About" note={`Version ${APP_VERSION}`}>
+        <Card flush>
+          <LinkRow
+            icon="chatbubble-outline"
+            title="Send feedback"
+            detail="You choose where it goes"
+            onPress={() => guarded('Could not open the share sheet.', shareFeedback)}
+          />
+        </Card>
+      </Section>
+      <Button
+        title="Erase all data"
+        icon="trash-outline"
+        variant="danger"
+        onPress={() => open(<EraseSheet />)}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { CalendarProvider } from '@/hooks/calendar';
+import { DataProvider } from '@/hooks/data';
+import { SheetProvider } from '@/hooks/sheets';
+import { ToastProvider } from '@/hooks/toasts';
+import { useColors } from '@/hooks/useColors';
+import { useDatabase } from '@/hooks/useDatabase';
+
+import { Overlays } from './Overlays';
+import { RootStack } from './RootStack';
+import { TroubleScreen } from './TroubleScreen';
+
+// Hidden by the first real screen: the stack, or a screen that says what went wrong.
+void SplashScreen.preventAutoHideAsync();
+
+export function AppShell() {
+  const { canvas } = useColors();
+  const { state, retry, startAgain } = useDatabase();
+  useEffect(() => void setBackgroundColorAsync(canvas), [canvas]);
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: canvas }]}>
+      <StatusBar style="auto" />
+      {state.phase === 'trouble' && (
+        <TroubleScreen trouble={state.trouble} onRetry={retry} onStartAgain={startAgain} />
+      )}
+      {state.phase === 'open' && (
+        <DataProvider store={state.store} cache={state.cache}>
+          <CalendarProvider>
+            <ToastProvider>
+              <SheetProvider>
+                {/* Edge to edge, Android no longer resizes the window, so both phones pad. */}
+                <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                  <Overlays>
+                    <RootStack />
+                  </Overlays>
+                </KeyboardAvoidingView>
+              </SheetProvider>
+            </ToastProvider>
+          </CalendarProvider>
+        </DataProvider>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

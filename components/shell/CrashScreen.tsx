@@ -1,0 +1,17 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+
+import { FullPage } from './FullPage';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <FullPage
+      icon="bandage-outline"
+      title="Something went wrong"
+      message="This screen could not be shown. Everything you had saved is safe."
+    >
+      <Button title="Retry" onPress={retry} />
+    </FullPage>
+  );
+}

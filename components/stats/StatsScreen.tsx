@@ -1,0 +1,105 @@
+import { useMemo, useState } from 'react';
+
+import { StatusChip } from '@/components/book/StatusChip';
+import { GoalSheet } from '@/components/settings/GoalSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Choices } from '@/components/ui/Choices';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Figures } from '@/components/ui/Figures';
+import { Section } from '@/components/ui/Section';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { STATUS_LABELS } from '@/formats/labels';
+import { useSay, useToday } from '@/hooks/calendar';
+import { useLibrary } from '@/hooks/data';
+import { useSheets } from '@/hooks/sheets';
+import { yearOf } from '@/rules/days';
+import {
+  averageDays,
+  booksPerMonth,
+  pagesThisWeek,
+  statusCounts,
+  yearsOnRecord,
+  yearTotals,
+} from '@/rules/stats';
+
+import { GoalProgress } from './GoalProgress';
+import { MonthChart } from './MonthChart';
+
+export function StatsScreen() {
+  const say = useSay();
+  const today = useToday();
+  const sheets = useSheets();
+  const { rows, pagesByDay, settings } = useLibrary();
+  const reads = rows.finishedReads;
+  const [chosen, setChosen] = useState<number | null>(null);
+  const year = chosen ?? yearOf(today);
+
+  const years = useMemo(() => yearsOnRecord(reads, pagesByDay, today), [reads, pagesByDay, today]);
+  const counts = useMemo(() => statusCounts(rows.books), [rows.books]);
+  const months = useMemo(() => booksPerMonth(reads, year), [reads, year]);
+  const average = useMemo(() => averageDays(reads, year), [reads, year]);
+  const totals = yearTotals(reads, pagesByDay, year);
+  const week = pagesThisWeek(pagesByDay, settings.weekStart, today);
+
+  return (
+    <TabScreen title="Stats" subtitle={`This week: ${say.count(week, 'page')}`} scroll>
+      <Choices
+        strip
+        label="Year"
+        options={years.map((value) => ({ value, label: String(value) }))}
+        value={year}
+        onChange={setChosen}
+      />
+      <Figures
+        figures={[
+          { value: say.number(totals.books), label: 'Books finished' },
+          { value: say.number(totals.pages), label: 'Pages read' },
+          {
+            value: average === null ? '–' : say.number(Math.round(average * 10) / 10),
+            label: 'Average days per book',
+          },
+        ]}
+      />
+      <GoalProgress year={year} totals={totals} settings={settings} />
+      {!settings.yearGoalBooks && !settings.yearGoalPages && (
+        <Button
+          title="Set a yearly goal"
+          icon="trophy-outline"
+          variant="tinted"
+          onPress={() => sheets.open(<GoalSheet />)}
+        />
+      )}
+      {totals.books === 0 ? (
+        <EmptyState
+          icon="stats-chart-outline"
+          title={`No finished books in ${year}`}
+          message="A book counts in the month you finish it."
+        />
+      ) : (
+        <Section icon="stats-chart" title="Books per month">
+          <MonthChart months={months} />
+        </Section>
+      )}
+      <Section icon="library" title="Books by status" note="Now">
+        <Card>
+          {counts.map(({ status, count }) => (
+            <Box
+              key={status}
+              row
+              accessible
+              role="group"
+              aria-label={`${STATUS_LABELS[status]}: ${say.count(count, 'book')}`}
+              style={{ justifyContent: 'space-between' }}
+            >
+              <StatusChip status={status} />
+              <AppText type="strong">{say.number(count)}</AppText>
+            </Box>
+          ))}
+        </Card>
+      </Section>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { useColors } from '@/hooks/useColors';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** With `selected` it is one of a set of choices; without, a plain button. */
+type Props = { label: string; onPress: () => unknown; selected?: boolean };
+
+export function Chip({ label, onPress, selected }: Props) {
+  const colors = useColors();
+  return (
+    <Touchable
+      label={label}
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={onPress}
+      fill={selected ? 'action' : 'paper'}
+      heldFill={selected ? 'actionHeld' : 'wash'}
+      style={[styles.chip, { borderColor: selected ? colors.action : colors.hairline }]}
+    >
+      <AppText type="label" color={selected ? 'onAction' : 'ink'} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/metrics';
+import { useColors } from '@/hooks/useColors';
+
+type Props = { label: string; value: number; max: number };
+
+export function ProgressBar({ label, value, max }: Props) {
+  const { well, meter, hairline } = useColors();
+  const percent = Math.min(100, Math.floor((value * 100) / max));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: well, borderColor: hairline }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: meter }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, borderWidth: 1, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  bar: { height: '100%', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,43 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { TARGET } from '@/constants/metrics';
+import { useColors } from '@/hooks/useColors';
+import { useOnce } from '@/hooks/useOnce';
+
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  label: string;
+  /** While a promise that it returns is pending, further presses are ignored. */
+  onPress: () => unknown;
+  fill?: ColorName;
+  heldFill?: ColorName;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Everything that can be pressed: labelled, thumb-sized, and visibly held. */
+export function Touchable({ label, onPress, fill, heldFill = 'wash', style, ...rest }: Props) {
+  const colors = useColors();
+  const press = useOnce(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={press}
+      style={({ pressed }) => {
+        const name = pressed ? heldFill : fill;
+        return [styles.target, name && { backgroundColor: colors[name] }, style];
+      }}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+});

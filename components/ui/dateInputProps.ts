@@ -1,0 +1,10 @@
+import type { Day } from '@/rules/days';
+
+export type DateInputProps = {
+  label: string;
+  value: Day | null;
+  onChange: (day: Day) => void;
+  min?: Day;
+  max?: Day;
+  error?: string;
+};

@@ -1,0 +1,40 @@
+import { QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
+
+import { readLibrary } from '@/actions/reads';
+import type { Store } from '@/actions/store';
+import { applyChange } from '@/rules/change';
+import { patchLibrary } from '@/rules/library';
+import type { Row, Table } from '@/rules/model';
+import { matches, type Filter } from '@/storage/repository';
+
+export const libraryQuery = (store: Store) =>
+  queryOptions({ queryKey: ['library'], queryFn: () => store.repository.read(readLibrary) });
+
+export const rowsQuery = <T extends Table>(store: Store, table: T, filter?: Filter<T>) =>
+  queryOptions({
+    queryKey: ['rows', table, filter],
+    queryFn: () => store.repository.read((reader) => reader.find(table, filter)),
+  });
+
+/** Each saved change is applied to what has been read, so no write makes a screen read again. */
+export function createReadCache(store: Store, onError: (error: unknown) => void): QueryClient {
+  const client = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        structuralSharing: false,
+      },
+    },
+  });
+  store.subscribe((change) => {
+    client.setQueryData(libraryQuery(store).queryKey, (old) => old && patchLibrary(old, change));
+    for (const [key, rows] of client.getQueriesData<Row<Table>[]>({ queryKey: ['rows'] })) {
+      const [, table, filter] = key as [string, Table, Filter<Table> | undefined];
+      if (rows) client.setQueryData(key, applyChange(table, rows, change, matches(filter)));
+    }
+  });
+  return client;
+}

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { saveNote } from '@/actions/review';
+import { LIMITS } from '@/rules/fields';
+import { characterCount } from '@/rules/text';
+
+import { useRun } from './useRun';
+
+const PAUSE_MS = 600;
+
+/** A book's note, saved after a pause in typing and whenever the app leaves the screen. */
+export function useNote(bookId: string, stored: string) {
+  const run = useRun();
+  /** Null when all that was typed is saved. */
+  const [unsaved, setUnsaved] = useState<string | null>(null);
+  const [problem, setProblem] = useState<'tooLong' | 'notSaved' | null>(null);
+  const [text, setText] = useState(stored);
+  const waiting = useRef<string | null>(null);
+
+  /** Resolves to whether everything is saved. */
+  const flush = useCallback(async () => {
+    const typed = waiting.current;
+    if (typed === null) return true;
+    if (!(await run(saveNote(bookId, typed)))) {
+      setProblem('notSaved');
+      return false;
+    }
+    if (waiting.current === typed) {
+      waiting.current = null;
+      setUnsaved(null);
+    }
+    setProblem((old) => (old === 'notSaved' ? null : old));
+    return true;
+  }, [bookId, run]);
+
+  useEffect(() => {
+    if (unsaved === null) return;
+    const timer = setTimeout(flush, PAUSE_MS);
+    const subscription = AppState.addEventListener('change', flush);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [unsaved, flush]);
+
+  function edit(typed: string) {
+    // Refused whole: `maxLength` would cut a paste without a word.
+    if (characterCount(typed) > LIMITS.note) return setProblem('tooLong');
+    waiting.current = typed;
+    setText(typed);
+    setUnsaved(typed);
+    setProblem(null);
+  }
+
+  return { text, edit, flush, problem, saved: unsaved === null };
+}

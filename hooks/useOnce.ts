@@ -1,0 +1,13 @@
+import { useRef } from 'react';
+
+/** Ignores calls while an earlier one is still at work, so that a double tap acts once. */
+export function useOnce(handler: () => unknown): () => void {
+  const busy = useRef(false);
+  return () => {
+    if (busy.current) return;
+    const result = handler();
+    if (!(result instanceof Promise)) return;
+    busy.current = true;
+    void result.finally(() => (busy.current = false));
+  };
+}

@@ -37,6 +37,7 @@ const light = {
   prequel: '#01776D',
   main: '#92400E',
   side: '#CD106C',
+  thumb: '#FFFFFF',
   scrim: '#1C0A0080',
 };
 
@@ -81,6 +82,7 @@ const dark: Palette = {
   prequel: '#43B6A9',
   main: '#FCD34D',
   side: '#FF78A6',
+  thumb: '#FAFAF9',
   scrim: '#000000A6',
 };
 

@@ -95,7 +95,7 @@ export function landingPhrase(lineup: Lineup, book: Book, say: Say): string {
 
 export function goalPhrase(goal: DailyGoal, book: Book, say: Say): string {
   const tally = `${say.number(goal.done)} of ${say.number(goal.pages)} today`;
-  if (goal.met) return 'Done for today';
+  if (goal.met) return tally;
   if (book.currentPage === book.totalPages) return dotted('At the last page', tally);
   return dotted(`Read to p. ${say.number(goal.toPage)}`, tally);
 }

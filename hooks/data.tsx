@@ -1,5 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useReducer, type ReactNode } from 'react';
 
 import type { Store } from '@/actions/store';
 import { findLineup, type Library } from '@/rules/library';
@@ -12,16 +12,22 @@ import type { OpenDatabase } from './useDatabase';
 
 const [StoreContext, useStore] = requiredContext<Store>('The store');
 const [LibraryContext, useLibrary] = requiredContext<Library>('The library');
-export { useLibrary, useStore };
+/** Counts the times all the data was replaced. Screens keyed by it forget what was typed in them. */
+const [EraContext, useEra] = requiredContext<[number, () => void]>('The era');
+export { useEra, useLibrary, useStore };
 
 /** Shows nothing until the library is read, so that no screen mistakes loading for empty. */
 export function DataProvider({ store, cache, children }: OpenDatabase & { children: ReactNode }) {
   const library = useQuery(libraryQuery(store), cache).data;
+  const [count, next] = useReducer((old: number) => old + 1, 0);
+  const era = useMemo((): [number, () => void] => [count, next], [count]);
   if (!library) return null;
   return (
     <QueryClientProvider client={cache}>
       <StoreContext value={store}>
-        <LibraryContext value={library}>{children}</LibraryContext>
+        <EraContext value={era}>
+          <LibraryContext value={library}>{children}</LibraryContext>
+        </EraContext>
       </StoreContext>
     </QueryClientProvider>
   );

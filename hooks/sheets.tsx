@@ -16,10 +16,13 @@ export { useOpenSheet, useSheets };
 
 export function SheetProvider({ children }: { children: ReactNode }) {
   const [sheet, setSheet] = useState<OpenSheet>({ content: null, key: 0 });
+  const shown = useRef(false);
   const closed = useRef<(() => void) | undefined>(undefined);
 
   const sheets = useMemo((): Sheets => {
     function show(content: ReactElement | null, onClosed?: () => void) {
+      if (!content && !shown.current) return;
+      shown.current = content !== null;
       Keyboard.dismiss();
       closed.current?.();
       closed.current = onClosed;

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useNavigationContainerRef } from 'expo-router';
+import { router } from 'expo-router';
 
 import { readCounts, readEverything } from '@/actions/reads';
 import { updateSettings } from '@/actions/settings';
@@ -11,7 +11,7 @@ import { emptyTables, type Table, type Tables } from '@/rules/model';
 import { attempt, type Attempt } from '@/rules/refusal';
 
 import { useSay } from './calendar';
-import { useStore } from './data';
+import { useEra, useStore } from './data';
 import { useToaster } from './toasts';
 import { SAVE_FAILED, useGuarded, useRun } from './useRun';
 
@@ -21,7 +21,7 @@ export type ImportPreview = { backup: Backup; present: Record<Table, number> };
 export function useTransfer() {
   const store = useStore();
   const cache = useQueryClient();
-  const navigation = useNavigationContainerRef();
+  const [, nextEra] = useEra();
   const toaster = useToaster();
   const guarded = useGuarded();
   const run = useRun();
@@ -34,8 +34,9 @@ export function useTransfer() {
       toaster.clear();
       cache.removeQueries({ type: 'inactive' });
       await cache.invalidateQueries();
-      const root = navigation.getRootState()?.routes[0]?.name ?? '';
-      navigation.resetRoot({ routes: [{ name: root, state: { routes: [{ name: '(tabs)' }] } }] });
+      nextEra();
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate('/');
       return true;
     });
 

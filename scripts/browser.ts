@@ -1,5 +1,12 @@
 import { accessSync, constants } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import sirv from 'sirv';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
@@ -20,4 +27,54 @@ export function launchOptions() {
     NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(runnable);
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM to its path.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+/** Serves the web build on a free loopback port. */
+export async function serveBuild() {
+  const server = createServer(sirv('dist', { single: true }));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return { url, stop: () => void server.close().closeAllConnections() };
+}
+
+/** A control by its name. A string matches the start of the name, up to a word's end. */
+export function control(page: Page, name: string | RegExp) {
+  const escaped = String(name).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  const pattern = typeof name === 'string' ? new RegExp(`^${escaped}($|[,:]| ·)`) : name;
+  const [first, ...others] = (['button', 'radio', 'tab', 'checkbox', 'switch'] as const).map(
+    (role) => page.getByRole(role, { name: pattern }),
+  );
+  return others.reduce((all, locator) => all.or(locator), first!).first();
+}
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+export async function tap(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await control(page, name).click();
+}
+
+export async function chooseBackup(page: Page, text: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose a backup file');
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  await (await chooser).setFiles(file);
+}
+
+/** Imports a backup through the screens, and ends on Home. */
+export async function restore(page: Page, text: string) {
+  await tap(page, 'Settings', 'Export / Backup');
+  await chooseBackup(page, text);
+  await tap(page, 'Replace');
+  await page.getByText(/^Restored /).waitFor();
+}
+
+/** Holds a row of the path and drags it by `distance`, without letting go. */
+export async function lift(page: Page, title: string | RegExp, distance: number) {
+  const row = control(page, title);
+  await row.hover();
+  const box = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(600);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, { steps: 30 });
+  await page.waitForTimeout(300);
 }

@@ -16,7 +16,7 @@ export function BookTile({ book, width = 40, hollow }: Props) {
   const colors = useColors();
   const say = useSay();
   const color = colors[book.role];
-  const [initial = ''] = book.title.replace(/^["“‘'¿¡([]+/, '');
+  const [initial = ''] = book.title.replace(/^["“‘'¿¡([]*((the|an?) )?/i, '');
   const mark = book.seriesNumber === null ? initial.toUpperCase() : say.number(book.seriesNumber);
   return (
     <View

@@ -8,6 +8,7 @@ import { useReadingSheets } from '@/components/reading/useReadingSheets';
 import { AppText } from '@/components/ui/AppText';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/metrics';
@@ -62,11 +63,7 @@ export function NextBook({ lineup, book, loggedToday }: Props) {
         </Box>
       </Touchable>
       <Box gap="sm" style={styles.today}>
-        {goal && (
-          <AppText type="strong" color={goal.met ? 'goodInk' : 'ink'}>
-            {goalPhrase(goal, book, say)}
-          </AppText>
-        )}
+        {goal && <AppText type="strong">{goalPhrase(goal, book, say)}</AppText>}
         {goal?.overflow && (
           <AppText type="label" color="inkSoft" numberOfLines={3}>
             {`That ends this book. Then ${say.count(goal.overflow.pages, 'more page')}, starting “${goal.overflow.book.title}”.`}
@@ -74,6 +71,15 @@ export function NextBook({ lineup, book, loggedToday }: Props) {
         )}
         {targetPassed(lineup, today) && <TargetPassed list={lineup.list} />}
         <Box wrap gap="sm">
+          {/* Takes the goal button's place, so that a second tap lands on nothing. */}
+          {goal?.met && (
+            <Box row gap="sm" style={styles.done}>
+              <Icon name="checkmark-circle" color="goodInk" />
+              <AppText type="strong" color="goodInk">
+                Done for today
+              </AppText>
+            </Box>
+          )}
           {pages > 0 && (
             <Button
               title={`Log ${say.count(pages, 'page')}`}
@@ -107,5 +113,6 @@ export function NextBook({ lineup, book, loggedToday }: Props) {
 
 const styles = StyleSheet.create({
   book: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingHorizontal: SPACE.lg },
+  done: { flexGrow: 1, flexShrink: 1 },
   today: { padding: SPACE.lg, paddingTop: SPACE.md },
 });

@@ -8,6 +8,7 @@ import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { PageList } from '@/components/ui/PageList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -71,6 +72,7 @@ export function AllBooksScreen() {
   );
   return (
     <Screen fixed footer={footer}>
+      {lineup && <HeaderTitle title="Pick existing books" />}
       <Box gap="md" style={styles.controls}>
         <SearchField label="Search books" value={query} onChangeText={setQuery} />
         <Choices strip label="Sort by" options={SORTS} value={sort} onChange={setSort} />
@@ -109,5 +111,5 @@ export function AllBooksScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  controls: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -90,6 +90,6 @@ export function OrderBar({ list, steps, sort, onSort }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs },
+  bar: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
   caption: { minHeight: TARGET, justifyContent: 'space-between' },
 });

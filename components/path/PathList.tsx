@@ -48,7 +48,7 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
   const [opening] = useState(() => {
     const index = steps.findIndex((step) => step.isNext);
     const offset = layout.rows[index]?.offset ?? 0;
-    return offset * scale > height / 4 ? { index: index - 1, offset: offset - height / 10 } : null;
+    return offset * scale > height / 3 ? { index: index - 1, offset: offset - height / 10 } : null;
   });
   const measured = headerHeight > 0;
   const scrollToNext = useEffectEvent(() => {
@@ -104,7 +104,6 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
       maxToRenderPerBatch={4}
       windowSize={3}
       activationDistance={DRAG_SLOP}
-      autoscrollThreshold={60}
       animationConfig={SETTLE}
       onDragBegin={haptics.lift}
       onDragEnd={({ from, to }) => {

@@ -23,9 +23,6 @@ export function PathSummary({ lineup }: { lineup: Lineup }) {
     : !lineup.plan?.active && list.targetDate && `Target date ${say.date(list.targetDate)}`;
   return (
     <Box gap="xs">
-      <AppText type="title" role="heading">
-        {list.name}
-      </AppText>
       {list.description ? (
         <AppText type="label" color="inkSoft" numberOfLines={3}>
           {list.description}

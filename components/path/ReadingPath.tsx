@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButtons } from '@/components/ui/HeaderButtons';
+import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/calendar';
@@ -64,6 +65,7 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
         </>
       }
     >
+      <HeaderTitle title={lineup.list.name} />
       <HeaderButtons
         buttons={[
           { icon: 'share-outline', label: 'Export this list', onPress: open('/export') },

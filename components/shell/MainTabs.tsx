@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT, TYPE } from '@/constants/metrics';
+import { useEra } from '@/hooks/data';
 import { useColors } from '@/hooks/useColors';
 
 const TABS = [
@@ -15,8 +17,10 @@ const TABS = [
 export function MainTabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const [era] = useEra();
   return (
     <Tabs
+      screenLayout={({ children }) => <Fragment key={era}>{children}</Fragment>}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

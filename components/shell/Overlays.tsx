@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { Fragment, useEffect, type ReactNode } from 'react';
 
 import { Box } from '@/components/ui/Box';
-import { useOpenSheet } from '@/hooks/sheets';
+import { useOpenSheet, useSheets } from '@/hooks/sheets';
 import { inertProps } from '@/platform/inert';
 
 import { ToastStack } from './ToastStack';
@@ -12,6 +13,10 @@ import { ToastStack } from './ToastStack';
  */
 export function Overlays({ children }: { children: ReactNode }) {
   const { content, key } = useOpenSheet();
+  const { close } = useSheets();
+  const pathname = usePathname();
+  // A sheet belongs to the screen that opened it.
+  useEffect(() => close, [close, pathname]);
   return (
     <Box fill>
       <Box fill collapsable={false} {...inertProps(content !== null)}>

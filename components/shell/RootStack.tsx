@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useColors } from '@/hooks/useColors';
+import { SYSTEM_FONT } from '@/platform/font';
 
 const TITLES = {
   'list/[id]': 'Reading Path',
@@ -28,8 +29,16 @@ export function RootStack() {
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = useMemo(() => {
     const { accentInk: primary, canvas: background, ink: text, hairline: border } = colors;
-    const own = { primary, background, card: background, text, border };
-    return { ...base, colors: { ...base.colors, ...own } };
+    const own = { primary, background, card: colors.paper, text, border };
+    const medium = {
+      fontFamily: SYSTEM_FONT ?? base.fonts.medium.fontFamily,
+      fontWeight: '600' as const,
+    };
+    return {
+      ...base,
+      colors: { ...base.colors, ...own },
+      fonts: { ...base.fonts, medium, bold: medium },
+    };
   }, [base, colors]);
   useEffect(() => SplashScreen.hide(), []);
 
@@ -37,7 +46,6 @@ export function RootStack() {
     <ThemeProvider value={theme}>
       <Stack
         screenOptions={{
-          headerShadowVisible: false,
           headerTitleAlign: 'center',
           headerLeft: backButton,
         }}

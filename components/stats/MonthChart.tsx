@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Rect, Text } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
 import { useSay } from '@/hooks/calendar';
 import { useColors } from '@/hooks/useColors';
+import { SYSTEM_FONT } from '@/platform/font';
 
 const COLUMN = 26;
 const BAR = 16;
@@ -14,7 +15,7 @@ const HEIGHT = 140;
 const LABEL = {
   fontSize: 12,
   textAnchor: 'middle',
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+  fontFamily: SYSTEM_FONT,
 } as const;
 
 /** `months` holds twelve counts, January first. */

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },

@@ -1,6 +1,7 @@
 import { useColorScheme, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { SYSTEM_FONT } from '@/platform/font';
 
 import type { DateInputProps } from './dateInputProps';
 import { useFieldStyle } from './TextField';
@@ -29,7 +30,7 @@ export function DateInput({
           minWidth: 0,
           border: 0,
           background: 'none',
-          font: '1rem system-ui, sans-serif',
+          font: `1rem ${SYSTEM_FONT}`,
           color: colors.ink,
           colorScheme,
         }}

@@ -30,10 +30,10 @@ export function SwitchRow({ title, detail, on, onChange }: Props) {
       <View {...inertProps(true)} style={styles.picture}>
         <Switch
           value={on}
-          thumbColor={colors.paper}
+          thumbColor={colors.thumb}
           trackColor={{ true: colors.action, false: colors.fieldEdge }}
           ios_backgroundColor={colors.fieldEdge}
-          {...{ activeThumbColor: colors.paper }}
+          {...{ activeThumbColor: colors.thumb }}
         />
       </View>
     </Touchable>

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, PHONE } from './scripts/browser';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions() },
+});

@@ -1,0 +1,84 @@
+import { addBooks } from '../actions/books';
+import { createList, updateList } from '../actions/lists';
+import { savePlan } from '../actions/plans';
+import { finishBook, logPages } from '../actions/reading';
+import { readEverything } from '../actions/reads';
+import { saveNote } from '../actions/review';
+import { updateSettings } from '../actions/settings';
+import { createStore } from '../actions/store';
+import { writeBackup } from '../formats/backup';
+import { addDays, dayOf } from '../rules/days';
+import { bookDraft, bookForm, type ListDetails } from '../rules/forms';
+import type { Book, Role } from '../rules/model';
+import { createMemoryRepository } from '../storage/memory';
+
+export const SHOWCASE_NOW = new Date('2026-10-14T12:00:00Z');
+
+// Page counts are rough.
+const EXPANSE: [string, number, Role, number][] = [
+  ['Drive', 0.1, 'prequel', 30],
+  ['Leviathan Wakes', 1, 'main', 560],
+  ['Caliban’s War', 2, 'main', 600],
+  ['Abaddon’s Gate', 3, 'main', 540],
+  ['Gods of Risk', 2.5, 'side', 75],
+  ['Cibola Burn', 4, 'main', 580],
+  ['Nemesis Games', 5, 'main', 530],
+];
+
+/** A backup of a reader's library in mid-October, made through the real actions. */
+export async function showcaseBackup(firstTitle = 'The Structure of Scientific Revolutions') {
+  let ids = 0;
+  const repository = createMemoryRepository();
+  const { run } = createStore(repository, { clock: () => SHOWCASE_NOW, newId: () => `id${++ids}` });
+  const day = (offset: number) => addDays(dayOf(SHOWCASE_NOW), offset);
+
+  async function list(details: Partial<ListDetails>, books: Partial<Book>[]) {
+    const blank = { name: '', type: 'series', description: null, targetDate: null } as const;
+    const id = (await run(createList({ ...blank, ...details })))[0]!.after!.id;
+    const added = await run(
+      addBooks(
+        id,
+        books.map((book) => bookForm.parse(bookDraft(book))),
+      ),
+    );
+    return [id, ...added.filter(({ table }) => table === 'books').map(({ after }) => after!.id)];
+  }
+  async function read(id: string, from: number, to: number) {
+    await run(logPages(id, { page: 20, date: day(from) }));
+    await run(finishBook(id, { date: day(to), logRest: true }));
+  }
+
+  const [expanse, drive, leviathan, caliban] = await list(
+    { name: 'The Expanse', targetDate: day(70) },
+    EXPANSE.map(([title, seriesNumber, role, totalPages]) => ({
+      ...{ title, seriesNumber, role, totalPages },
+      ...{ author: 'James S. A. Corey', seriesName: 'The Expanse', topics: ['space opera'] },
+    })),
+  );
+  await read(drive!, -60, -59);
+  await read(leviathan!, -55, -20);
+  await run(saveNote(leviathan!, 'Two points of view, one chapter each. Watch the pacing.'));
+  for (const [index, page] of [310, 345, 380, 412, 424].entries()) {
+    await run(logPages(caliban!, { page, date: day(index - 4) }));
+  }
+  await run(updateList(expanse!, { activeOrder: 'recommended' }));
+  await run(savePlan(expanse!, { mode: 'dailyPages', dailyPages: 20, targetDate: null }));
+
+  const [exam, kuhn, , popper] = await list({ name: 'Philosophy of science', type: 'exam' }, [
+    { title: firstTitle, author: 'Thomas Kuhn', totalPages: 210, priority: 'high', difficulty: 3 },
+    { title: 'Against Method', author: 'Paul Feyerabend', totalPages: 290, difficulty: 4 },
+    { title: 'Conjectures and Refutations', author: 'Karl Popper', totalPages: 580, difficulty: 4 },
+  ]);
+  await read(popper!, -210, -160);
+  await run(logPages(kuhn!, { page: 64, date: day(-1) }));
+  await run(savePlan(exam!, { mode: 'targetDate', dailyPages: null, targetDate: day(28) }));
+
+  await list({ name: 'Bedtime books', type: 'theme' }, [
+    { title: 'The Wind in the Willows', author: 'Kenneth Grahame', totalPages: 250 },
+    { title: 'The Secret Garden', author: 'Frances Hodgson Burnett', totalPages: 330 },
+  ]);
+  await run(updateSettings({ yearGoalBooks: 8 }));
+
+  const tables = await repository.read(readEverything);
+  return writeBackup({ exportedAt: SHOWCASE_NOW.toISOString(), tables });
+}

@@ -1,10 +1,10 @@
-import { addBooks } from '@/actions/books';
-import { createList } from '@/actions/lists';
-import { readEverything, readLibrary, readRecord } from '@/actions/reads';
-import { createStore } from '@/actions/store';
-import { plannedBook } from '@/rules/books';
-import { dateOf } from '@/rules/days';
-import { findLineup } from '@/rules/library';
+import { addBooks } from '../../actions/books';
+import { createList } from '../../actions/lists';
+import { readEverything, readLibrary, readRecord } from '../../actions/reads';
+import { createStore } from '../../actions/store';
+import { plannedBook } from '../../rules/books';
+import { dateOf } from '../../rules/days';
+import { findLineup } from '../../rules/library';
 
 export const TODAY = '2026-03-10';
 

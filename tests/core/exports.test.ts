@@ -1,0 +1,147 @@
+import { readFileSync } from 'node:fs';
+
+import Papa from 'papaparse';
+
+import { updateList } from '@/actions/lists';
+import { savePlan } from '@/actions/plans';
+import { saveNote } from '@/actions/review';
+import { checkBackupSize, readBackup, writeBackup } from '@/formats/backup';
+import { writeExport } from '@/formats/exports';
+import { createSay } from '@/formats/say';
+import { dateOf } from '@/rules/days';
+import { createMemoryRepository } from '@/storage/memory';
+
+import { daily, TODAY, world } from '../support/builders';
+
+const FIXTURE = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
+
+describe('a backup', () => {
+  const altered = (alter) => {
+    const file = JSON.parse(FIXTURE);
+    alter(file);
+    return JSON.stringify(file);
+  };
+
+  test('is written back exactly as it was read', () => {
+    expect(JSON.parse(writeBackup(readBackup(FIXTURE)))).toEqual(JSON.parse(FIXTURE));
+  });
+
+  test('reads the same with a byte-order mark, CRLF and other key order', () => {
+    const reversed = (_, value) =>
+      value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+    const text = JSON.stringify(JSON.parse(FIXTURE), reversed, 2).replace(/\n/g, '\r\n');
+    expect(readBackup(`\ufeff${text}`)).toEqual(readBackup(FIXTURE));
+  });
+
+  test.each([
+    ['cut short', FIXTURE.slice(0, 900), /cut short/],
+    ['empty', '', /not a Reading List Planner backup/],
+    ['null', 'null', /not a Reading List Planner backup/],
+    ['another app’s', '{"app":"other","books":[]}', /not a Reading List Planner backup/],
+    ['saved as Latin-1', Buffer.from(FIXTURE, 'latin1').toString(), /not UTF-8/],
+    ['newer', altered((f) => (f.schemaVersion = 2)), /newer version/],
+    ['without a table', altered((f) => delete f.readingSessions), /at readingSessions/],
+    [
+      'with a broken reference',
+      altered((f) => (f.listEntries[0].bookId = 'gone')),
+      /book that is not there \(gone\)/,
+    ],
+    ['with a duplicate id', altered((f) => f.books.push(f.books[0])), /books has a duplicate id/],
+    [
+      'with too many pages',
+      altered((f) => (f.books[1].totalPages = 20001)),
+      /books\[1\]\.totalPages.*1 to 20000/,
+    ],
+    [
+      'with a page past the end',
+      altered((f) => (f.books[0].currentPage = 19999)),
+      /past its last page/,
+    ],
+    [
+      'with a day that does not exist',
+      altered((f) => (f.readingSessions[0].date = '2026-02-30')),
+      /readingSessions\[0\]\.date/,
+    ],
+    ['with a number as text', altered((f) => (f.settings.weekStart = '1')), /settings\.weekStart/],
+    ['with a gap in positions', altered((f) => (f.listEntries[0].position = 99)), /positions/],
+    [
+      'with two plans for a list',
+      altered((f) => f.pacePlans.push({ ...f.pacePlans[0], id: 'x' })),
+      /two plans/,
+    ],
+    ['with a finish missing', altered((f) => f.finishedReads.pop()), /finished reads/],
+  ])('that is %s is refused with its reason', (_, text, reason) => {
+    expect(() => readBackup(text)).toThrow(reason);
+  });
+
+  test('over 200 MB is neither read nor written', () => {
+    checkBackupSize(200_000_000);
+    expect(() => checkBackupSize(200_000_001)).toThrow('200 MB at most');
+    const backup = readBackup(FIXTURE);
+    backup.tables.reviewNotes = Array(3400).fill({ text: '三'.repeat(20_000) });
+    expect(() => writeBackup(backup)).toThrow('200 MB at most');
+  });
+});
+
+describe('CSV and printable text', () => {
+  const TITLES = ['Guns, Germs, and "Steel"', 'Não', '三体', '=1+1'];
+  let write;
+  beforeAll(async () => {
+    const w = world(createMemoryRepository());
+    const saga = await w.list(
+      'Saga',
+      TITLES.map((title, index) => ({ title, seriesNumber: 4 - index, totalPages: 210 })),
+    );
+    await w.list('Other', ['Elsewhere']);
+    await w.run(saveNote(saga.books[0], 'First line\nSecond line'));
+    await w.run(saveNote(saga.books[1], '=SUM(1)\n+2'));
+    await w.run(updateList(saga.id, { activeOrder: 'recommended' }));
+    await w.run(savePlan(saga.id, daily(100)));
+    const tables = await w.tables();
+    write = (format, scope) =>
+      writeExport(
+        tables,
+        { format, scope, listId: saga.id },
+        dateOf(TODAY),
+        createSay('en-US', TODAY),
+      ).text;
+  });
+  const column = (scope, name) =>
+    Papa.parse(write('csv', scope), { header: true, skipEmptyLines: true }).data.map(
+      (row) => row[name],
+    );
+
+  test('CSV keeps text whole, and formulas as text', () => {
+    expect(write('csv', 'list')).toMatch(/^\ufeffList,Position,Title,.*\r\n/);
+    expect(column('list', 'Title')).toEqual(["'=1+1", '三体', 'Não', 'Guns, Germs, and "Steel"']);
+    expect(column('reviews', 'Text')).toEqual(["'=SUM(1)\n+2", 'First line\nSecond line']);
+    expect(column('paths', 'Estimated finish')).toEqual([
+      '2026-03-12',
+      '2026-03-14',
+      '2026-03-16',
+      '2026-03-18',
+      '',
+    ]);
+    expect([...new Set(column('all', 'Record'))]).toEqual([
+      'list',
+      'plan',
+      'list entry',
+      'book',
+      'note',
+      'setting',
+    ]);
+  });
+
+  test('the printed path is in the active order, with finish dates', () => {
+    expect(write('txt', 'paths')).toContain(
+      '  1. =1+1 · #1\n     Next up · Main · Planned · 210 pages · Finish by Mar 12, 2026\n  2. 三体 · #2\n',
+    );
+  });
+
+  test.each(['csv', 'txt'])('each scope of %s holds its own part', (format) => {
+    const has = (text) =>
+      ['all', 'list', 'paths', 'reviews'].map((scope) => write(format, scope).includes(text));
+    expect(has('Elsewhere')).toEqual([true, false, true, false]);
+    expect(has('Second line')).toEqual([true, false, false, true]);
+  });
+});

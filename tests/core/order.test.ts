@@ -1,0 +1,200 @@
+import fc from 'fast-check';
+
+import { hintPhrase, landingPhrase, reasonPhrase } from '@/formats/phrases';
+import { createSay } from '@/formats/say';
+import { bookDraft, unsavedBook } from '@/rules/forms';
+import { LIST_TYPES, ORDERS, PRIORITIES, ROLES, STATUSES } from '@/rules/model';
+import { listProgress, nextBook } from '@/rules/next';
+import { activeSlots, recommend, recommendedOrder } from '@/rules/order';
+import { readingPath } from '@/rules/path';
+
+import { lineupOf, TODAY } from '../support/builders';
+
+const say = createSay('en-US', TODAY);
+const book = (title, seriesNumber, role = 'main', seriesName = null) => ({
+  title,
+  seriesNumber,
+  role,
+  seriesName,
+});
+const titles = (lineup) => recommendedOrder(lineup).map(({ slot }) => slot.book.title);
+
+// Each series stands in its expected order; `entered` gives the order the books were added in.
+const SERIES = {
+  'several prequels, and side stories between and after': {
+    entered: [4, 7, 2, 3, 5, 0, 6, 1],
+    books: [
+      ['Drive', 0.1, 'prequel'],
+      ['The Churn', 0.2, 'prequel'],
+      ['The Butcher of Anderson Station', 0.5, 'prequel'],
+      ['Leviathan Wakes', 1, 'main'],
+      ["Caliban's War", 2, 'main'],
+      ['Gods of Risk', 2.5, 'side'],
+      ["Abaddon's Gate", 3, 'main'],
+      ['The Vital Abyss', 5.5, 'side'],
+    ].map((row) => [...row, 'The Expanse']),
+  },
+  'two series in one list': {
+    entered: [2, 4, 1, 6, 3, 5, 0],
+    books: [
+      ['The Wilful Princess and the Piebald Prince', null, 'prequel', 'Farseer'],
+      ["Assassin's Apprentice", 1, 'main', 'farseer '],
+      ['Royal Assassin', 2, 'main', 'Farseer'],
+      ["Assassin's Quest", 3, 'main', 'Farseer'],
+      ['Ship of Magic', 1, 'main', 'Liveship Traders'],
+      ['The Mad Ship', 2, 'main', 'Liveship Traders'],
+      ['Ship of Destiny', 3, 'main', 'Liveship Traders'],
+    ],
+  },
+  'side stories before volume 1, and one with no number': {
+    entered: [5, 3, 1, 2, 0, 4],
+    books: [
+      ['The Last Wish', 0.5, 'side', 'The Witcher'],
+      ['Sword of Destiny', 0.7, 'side', 'The Witcher'],
+      ['Blood of Elves', 1, 'main', 'The Witcher'],
+      ['The Time of Contempt', 2, 'main', 'The Witcher'],
+      ['Baptism of Fire', 3, 'main', null],
+      ['Season of Storms', null, 'side', 'The Witcher'],
+    ],
+  },
+  'numbers, not text, and zero is one': {
+    entered: [5, 4, 0, 2, 3, 1, 6],
+    books: [0, 1, 1.12, 1.5, 2, 10, null].map((number) => [`Volume ${number}`, number]),
+  },
+  'side story 2 follows main 1': {
+    entered: [3, 2, 1, 0],
+    books: [
+      ['M1', 1],
+      ['S2', 2, 'side'],
+      ['M2', 2],
+      ['S2.5', 2.5, 'side'],
+    ],
+  },
+};
+
+test.each(Object.entries(SERIES))('recommended order: %s', (_, { books, entered }) => {
+  const lineup = lineupOf(entered.map((index) => book(...books[index])));
+  expect(titles(lineup)).toEqual(books.map(([title]) => title));
+});
+
+test('a theme list goes by priority, then difficulty with blanks last, then series', () => {
+  const books = [
+    { title: 'low', priority: 'low', difficulty: 1 },
+    { title: 'blank', priority: 'high' },
+    { title: 'Z', priority: 'high', difficulty: 2, seriesName: 'Zola' },
+    { title: 'É2', priority: 'high', difficulty: 2, seriesName: 'Émile', seriesNumber: 2 },
+    { title: 'É1', priority: 'high', difficulty: 2, seriesName: 'émile', seriesNumber: 1 },
+    { title: 'easy', priority: 'high', difficulty: 1 },
+  ];
+  expect(titles(lineupOf(books, { type: 'theme' }))).toEqual([
+    'easy',
+    'É1',
+    'É2',
+    'Z',
+    'blank',
+    'low',
+  ]);
+});
+
+test('each book has its reason, and each series its heading', () => {
+  const placed = recommendedOrder(
+    lineupOf([
+      book('x', null),
+      book('a', 2, 'main', 'A'),
+      book('s', 2.5, 'side', 'A'),
+      book('p', null, 'prequel', 'A'),
+      book('b', 1, 'main', 'B'),
+    ]),
+  );
+  expect(
+    placed.map(({ slot, reason, heading }) => [
+      reasonPhrase(reason, slot.book, say),
+      heading?.series,
+    ]),
+  ).toEqual([
+    ['Prequel, before #2', 'A'],
+    ['Main volume #2', undefined],
+    ['Side story, after #2', undefined],
+    ['Main volume #1', 'B'],
+    ['Main volume, no number', null],
+  ]);
+});
+
+test.each([
+  ['series', [1, 2, 3], ['', '', '']],
+  ['series', [1, 3, 7], ['', '#2 is missing', '#4 to #6 are missing']],
+  ['series', [2, 1], ['Placed before #1', '']],
+  ['series', [1, 1], ['Another book is also #1', 'Another book is also #1']],
+  ['yearly', [1, 7], ['', '']],
+])('hints in a %s list numbered %j', (type, numbers, expected) => {
+  const lineup = lineupOf(
+    numbers.map((number) => book('b', number, 'main', 'S')),
+    { type },
+  );
+  const hints = readingPath(lineup, null, TODAY).steps.map(({ hint }) =>
+    hint ? hintPhrase(hint, say) : '',
+  );
+  expect(hints).toEqual(expected);
+});
+
+test('the editor says where a new book lands', () => {
+  const books = [book('a', 1), book('b', 2)];
+  const lands = (fields, list) =>
+    landingPhrase(lineupOf(books, list), unsavedBook(bookDraft(fields)), say);
+  expect(lands({ seriesNumber: 3 })).toBe('Goes after #2');
+  expect(lands({ seriesNumber: 1.5 })).toBe('Goes after #1 in Recommended, and last in My order');
+  expect(lands({ role: 'prequel' }, { activeOrder: 'recommended' })).toBe('Goes first');
+});
+
+test('percent finished leaves out dropped books and rounds down', () => {
+  const percent = (...statuses) =>
+    listProgress(lineupOf(statuses.map((status) => ({ status })))).percent;
+  expect(percent('finished', 'reviewed', 'planned', 'dropped')).toBe(66);
+  expect(percent('dropped')).toBe(0);
+});
+
+const anyLineup = fc
+  .tuple(
+    fc.array(
+      fc.record({
+        seriesName: fc.constantFrom(null, 'A', ' a', 'B', 'C'),
+        seriesNumber: fc.constantFrom(null, 0, 0.5, 1, 1.5, 2, 3),
+        role: fc.constantFrom(...ROLES),
+        priority: fc.constantFrom(...PRIORITIES),
+        difficulty: fc.constantFrom(null, 1, 5),
+        status: fc.constantFrom(...STATUSES),
+      }),
+      { maxLength: 14 },
+    ),
+    fc.constantFrom(...LIST_TYPES),
+    fc.constantFrom(...ORDERS),
+  )
+  .map(([books, type, activeOrder]) => lineupOf(books, { type, activeOrder }));
+const SEEDED = { seed: 3, numRuns: 500 };
+
+test('Recommended is a permutation, and copying it to My order does not change it', () => {
+  fc.assert(
+    fc.property(anyLineup, ({ slots, list }) => {
+      const once = recommend(slots, list.type).map(({ slot }) => slot);
+      expect([...once].sort((a, b) => a.entry.position - b.entry.position)).toEqual(slots);
+      expect(recommend(once, list.type).map(({ slot }) => slot)).toEqual(once);
+    }),
+    SEEDED,
+  );
+});
+
+test('Next up follows the rule in both orders, whatever the sort', () => {
+  fc.assert(
+    fc.property(anyLineup, (lineup) => {
+      const books = activeSlots(lineup).map((slot) => slot.book);
+      const expected =
+        books.find(({ status }) => status === 'reading') ??
+        books.find(({ status }) => status === 'planned' || status === 'paused');
+      expect(nextBook(lineup)).toBe(expected ?? null);
+      expect(
+        readingPath(lineup, 'priority', TODAY).steps.find((step) => step.isNext)?.slot.book,
+      ).toBe(expected);
+    }),
+    SEEDED,
+  );
+});

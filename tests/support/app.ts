@@ -19,10 +19,12 @@ export async function settle(ms = 10) {
   }
 }
 
+let fills = 0;
+
 /** Fills the phone's database through the real actions, before the app starts. */
 export async function given(fill) {
   const repository = await openSqlite(connect(device.databaseFile));
-  const result = await fill(world(repository, 'given'));
+  const result = await fill(world(repository, `given${++fills}x`));
   await repository.close();
   return result;
 }

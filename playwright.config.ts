@@ -9,5 +9,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions() },
+  use: { ...PHONE, timezoneId: 'UTC', actionTimeout: 20_000, launchOptions: launchOptions() },
 });

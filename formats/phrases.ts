@@ -15,7 +15,7 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
 export const perDay = (pages: number, say: Say): string => `${say.count(pages, 'page')} a day`;
 
 export const seriesPhrase = ({ seriesName, seriesNumber }: Book, say: Say): string =>
-  [seriesName, seriesNumber !== null && say.volume(seriesNumber)].filter(Boolean).join(' ');
+  [seriesName, seriesNumber !== null && say.volume(seriesNumber)].filter(Boolean).join('\u00a0');
 
 export const bylinePhrase = (book: Book, say: Say): string =>
   dotted(book.author, seriesPhrase(book, say));

@@ -39,7 +39,7 @@ export async function tour(page: Page, backup: string, stop: (name: string) => P
   await visit('book-end');
   await visit('path', 'Back', 'Open The Expanse');
   await visit('path-mine', 'My order');
-  await visit('row-menu', 'Actions: Abaddon’s Gate');
+  await visit('row-menu', 'Actions: Caliban’s War');
   await visit('pace', 'Close', 'Recommended', 'Pace Planner');
   await visit('book-editor', 'Back', 'Add book', 'New book');
   await visit('paste', 'Back', 'Add book', 'Paste a list');

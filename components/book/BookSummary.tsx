@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
-
 import { AppText } from '@/components/ui/AppText';
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
-import { HeaderButtons } from '@/components/ui/HeaderButtons';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { bylinePhrase, detailPhrase, dotted, pagePhrase } from '@/formats/phrases';
 import { useSay } from '@/hooks/calendar';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Book } from '@/rules/model';
 import { pagesLeft } from '@/rules/status';
 
@@ -16,14 +15,14 @@ import { StatusChip } from './StatusChip';
 
 export function BookSummary({ book }: { book: Book }) {
   const say = useSay();
+  const largeText = useLargeText();
   const byline = bylinePhrase(book, say);
-  const edit = () => router.navigate({ pathname: '/book-editor', params: { id: book.id } });
   return (
     <Card>
-      <HeaderButtons buttons={[{ icon: 'create-outline', label: 'Edit book', onPress: edit }]} />
-      <Box row gap="lg" style={{ alignItems: 'flex-start' }}>
+      <HeaderButton icon="create-outline" label="Edit book" href={`/book-editor?id=${book.id}`} />
+      <Box row={!largeText} gap="lg" style={{ alignItems: 'flex-start' }}>
         <BookTile book={book} width={64} />
-        <Box fill gap="xs">
+        <Box fill={!largeText} gap="xs" style={{ maxWidth: '100%' }}>
           <AppText type="title" role="heading">
             {book.title}
           </AppText>

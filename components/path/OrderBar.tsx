@@ -8,11 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet, pickItems } from '@/components/ui/MenuSheet';
 import { Segments } from '@/components/ui/Segments';
-import { SPACE, TARGET } from '@/constants/metrics';
+import { TARGET } from '@/constants/metrics';
 import { optionsOf, ORDER_LABELS, SORT_LABELS } from '@/formats/labels';
 import { useSheets } from '@/hooks/sheets';
 import { useRun } from '@/hooks/useRun';
-import { useTextScale } from '@/platform/textScale';
 import type { List, Order } from '@/rules/model';
 import type { Step } from '@/rules/path';
 import type { SortKey } from '@/rules/sorting';
@@ -29,8 +28,6 @@ type Props = {
 export function OrderBar({ list, steps, sort, onSort }: Props) {
   const run = useRun();
   const sheets = useSheets();
-  // With large text the bar would leave no room for the books, so its caption goes.
-  const roomy = useTextScale() <= 1.4;
 
   function show(activeOrder: Order | null) {
     onSort(null);
@@ -54,7 +51,7 @@ export function OrderBar({ list, steps, sort, onSort }: Props) {
     />
   );
   return (
-    <Box style={styles.bar}>
+    <Box>
       <Box row gap="xs">
         <Box fill>
           <Segments
@@ -71,12 +68,10 @@ export function OrderBar({ list, steps, sort, onSort }: Props) {
           onPress={() => sheets.open(menu)}
         />
       </Box>
-      <Box row style={roomy && styles.caption}>
-        {roomy && (
-          <AppText type="caption" color="inkSoft">
-            {mine ? 'Hold a book, then drag to move it.' : caption}
-          </AppText>
-        )}
+      <Box wrap style={styles.caption}>
+        <AppText type="caption" color="inkSoft">
+          {mine ? 'Hold a book, then drag to move it.' : caption}
+        </AppText>
         {!mine && (
           <Button
             title={sort ? 'Save as my order' : 'Copy to my order'}
@@ -90,6 +85,5 @@ export function OrderBar({ list, steps, sort, onSort }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
-  caption: { minHeight: TARGET, justifyContent: 'space-between' },
+  caption: { minHeight: TARGET, justifyContent: 'space-between', alignContent: 'center' },
 });

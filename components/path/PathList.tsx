@@ -1,12 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -17,7 +9,7 @@ import { useTextScale } from '@/platform/textScale';
 import type { Path, Step } from '@/rules/path';
 
 import { Banner } from './Banner';
-import { stepLayout } from './stepLayout';
+import { openingIndex, stepLayout } from './stepLayout';
 import { StepRow } from './StepRow';
 import type { ActionsFor, Move } from './useStepActions';
 
@@ -44,20 +36,13 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
   const list = useRef<FlatList<Step>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
 
-  // Opens at the next book, under the one before it, unless it is in view from the top.
-  const [opening] = useState(() => {
-    const index = steps.findIndex((step) => step.isNext);
-    const offset = layout.rows[index]?.offset ?? 0;
-    return offset * scale > height / 3 ? { index: index - 1, offset: offset - height / 10 } : null;
-  });
+  const [opening] = useState(() => openingIndex(steps, layout, height / scale));
   const measured = headerHeight > 0;
-  const scrollToNext = useEffectEvent(() => {
-    if (opening)
-      list.current?.scrollToOffset({ offset: headerHeight + opening.offset, animated: false });
-  });
+  // The list's own first scroll may come before the header is measured, and fall short by it.
   useEffect(() => {
-    if (measured) scrollToNext();
-  }, [measured]);
+    if (measured && opening !== undefined)
+      list.current?.scrollToIndex({ index: opening, animated: false });
+  }, [measured, opening]);
 
   const movable = onMove !== null;
   const renderItem = useCallback(
@@ -77,7 +62,7 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
             count={steps.length}
             height={row?.height ?? 0}
             titleLines={row?.titleLines ?? 1}
-            captionLines={layout.captionLines}
+            captionEms={layout.captionEms}
             lifted={isActive}
             onDrag={movable ? drag : undefined}
             actionsFor={actionsFor}
@@ -99,7 +84,7 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
         const { offset = 0, length = 0 } = layout.rows[index] ?? {};
         return { index, length, offset: offset + headerHeight };
       }}
-      initialScrollIndex={opening?.index}
+      initialScrollIndex={opening}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={3}

@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
+
 import { TargetPassed } from '@/components/pace/TargetPassed';
 import { AppText } from '@/components/ui/AppText';
 import { Box } from '@/components/ui/Box';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { dotted, listPhrase, perDay } from '@/formats/phrases';
 import { useSay, useToday } from '@/hooks/calendar';
@@ -28,10 +31,19 @@ export function PathSummary({ lineup }: { lineup: Lineup }) {
           {list.description}
         </AppText>
       ) : null}
-      <AppText type="label" color="inkSoft">
-        {listPhrase(lineup, say)}
-      </AppText>
-      <ProgressBar label="Finished" value={listProgress(lineup).percent} max={100} />
+      <Box row gap="xs">
+        <Box fill gap="xs">
+          <AppText type="label" color="inkSoft">
+            {listPhrase(lineup, say)}
+          </AppText>
+          <ProgressBar label="Finished" value={listProgress(lineup).percent} max={100} />
+        </Box>
+        <IconButton
+          icon="share-outline"
+          label="Export this list"
+          onPress={() => router.navigate(`/export?listId=${list.id}`)}
+        />
+      </Box>
       {complete || pace ? (
         <AppText type="label" color={complete ? 'goodInk' : 'accentInk'}>
           {complete ? 'List complete' : pace}

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { HeaderButtons } from '@/components/ui/HeaderButtons';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { HeaderTitle } from '@/components/ui/HeaderTitle';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/metrics';
 import { useToday } from '@/hooks/calendar';
 import { useSheets } from '@/hooks/sheets';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useReorder } from '@/hooks/useReorder';
 import type { Lineup } from '@/rules/model';
 import { readingPath } from '@/rules/path';
@@ -29,7 +33,7 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
   const movable = sort === null && lineup.list.activeOrder === 'mine';
   const actionsFor = useStepActions(listId, path.steps, move);
 
-  const open = (pathname: '/book-editor' | '/paste' | '/books' | '/export') => () =>
+  const open = (pathname: '/book-editor' | '/paste' | '/books') => () =>
     router.navigate({ pathname, params: { listId } });
   const waysToAdd: MenuItem[] = [
     { icon: 'create-outline', title: 'New book', onPress: open('/book-editor') },
@@ -41,7 +45,9 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
     },
     { icon: 'book-outline', title: 'Pick existing books', onPress: open('/books') },
   ];
-  const edit = () => router.navigate({ pathname: '/list-editor', params: { id: listId } });
+  const orderBar = <OrderBar list={lineup.list} steps={path.steps} sort={sort} onSort={setSort} />;
+  // A pinned bar would leave large text no room for the books.
+  const largeText = useLargeText();
   const empty = lineup.slots.length === 0;
 
   return (
@@ -66,12 +72,7 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
       }
     >
       <HeaderTitle title={lineup.list.name} />
-      <HeaderButtons
-        buttons={[
-          { icon: 'share-outline', label: 'Export this list', onPress: open('/export') },
-          { icon: 'create-outline', label: 'Edit list', onPress: edit },
-        ]}
-      />
+      <HeaderButton icon="create-outline" label="Edit list" href={`/list-editor?id=${listId}`} />
       {empty ? (
         <>
           <PathSummary lineup={lineup} />
@@ -87,10 +88,15 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
         </>
       ) : (
         <>
-          <OrderBar list={lineup.list} steps={path.steps} sort={sort} onSort={setSort} />
+          {!largeText && <Box style={[styles.bar, styles.pinned]}>{orderBar}</Box>}
           <PathList
             path={path}
-            header={<PathSummary lineup={lineup} />}
+            header={
+              <>
+                {largeText && <Box style={styles.bar}>{orderBar}</Box>}
+                <PathSummary lineup={lineup} />
+              </>
+            }
             actionsFor={actionsFor}
             onMove={movable ? move : null}
           />
@@ -99,3 +105,8 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: SPACE.md },
+  pinned: { paddingHorizontal: SPACE.gutter },
+});

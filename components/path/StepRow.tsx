@@ -21,7 +21,7 @@ import { useColors } from '@/hooks/useColors';
 import { sameStep, type Step } from '@/rules/path';
 import { isOpen } from '@/rules/status';
 
-import { CARD_PADDING, ROW_GAP, TILE_WIDTH } from './stepLayout';
+import { captionLines, CARD_PADDING, ROW_GAP, TILE_WIDTH, type Caption } from './stepLayout';
 import type { ActionsFor } from './useStepActions';
 
 const HOLD_MS = 300;
@@ -31,7 +31,7 @@ type Props = {
   count: number;
   height: number;
   titleLines: number;
-  captionLines: number;
+  captionEms: number;
   lifted: boolean;
   onDrag: (() => void) | undefined;
   actionsFor: ActionsFor;
@@ -41,7 +41,7 @@ const unchanged = ({ step: a, ...old }: Props, { step: b, ...next }: Props) =>
   sameStep(a, b) && Object.entries(old).every(([name, value]) => Reflect.get(next, name) === value);
 
 export const StepRow = memo(function StepRow(props: Props) {
-  const { step, count, height, titleLines, captionLines, lifted, onDrag, actionsFor } = props;
+  const { step, count, height, titleLines, captionEms, lifted, onDrag, actionsFor } = props;
   const {
     slot: { book },
     index,
@@ -55,17 +55,15 @@ export const StepRow = memo(function StepRow(props: Props) {
   const colors = useColors();
   const sheets = useSheets();
 
-  const captions: [string, ColorName][] = [
-    [
-      dotted(say.count(book.totalPages, 'page'), `${PRIORITY_LABELS[book.priority]} priority`),
-      'inkSoft',
-    ],
-  ];
-  if (reason) captions.push([reasonPhrase(reason, book, say), 'inkSoft']);
-  if (day !== undefined) {
-    captions.push([finishPhrase(day, late, say), late ? 'dangerInk' : 'accentInk']);
-  }
-  if (hint) captions.push([hintPhrase(hint, say), 'cautionInk']);
+  const facts = dotted(
+    say.count(book.totalPages, 'page'),
+    `${PRIORITY_LABELS[book.priority]} priority`,
+  );
+  const captions: [string, Caption, ColorName][] = [[facts, 'facts', 'inkSoft']];
+  if (reason) captions.push([reasonPhrase(reason, book, say), 'reason', 'inkSoft']);
+  if (day !== undefined)
+    captions.push([finishPhrase(day, late, say), 'finish', late ? 'dangerInk' : 'accentInk']);
+  if (hint) captions.push([hintPhrase(hint, say), 'hint', 'cautionInk']);
 
   const actions = actionsFor(step, count, onDrag !== undefined);
   const place = `${say.number(index + 1)} of ${say.number(count)}`;
@@ -124,8 +122,13 @@ export const StepRow = memo(function StepRow(props: Props) {
             <RoleBadge bookRole={book.role} />
             <StatusChip status={book.status} />
           </Box>
-          {captions.map(([text, color]) => (
-            <AppText key={text} type="caption" color={color} numberOfLines={captionLines}>
+          {captions.map(([text, kind, color]) => (
+            <AppText
+              key={kind}
+              type="caption"
+              color={color}
+              numberOfLines={captionLines(kind, captionEms)}
+            >
               {text}
             </AppText>
           ))}

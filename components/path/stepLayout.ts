@@ -1,18 +1,21 @@
 import { TAG_FRAME } from '@/components/book/tagStyle';
 import { maxTextScale, SPACE, TARGET, TYPE } from '@/constants/metrics';
-import type { Path } from '@/rules/path';
+import type { Path, Step } from '@/rules/path';
 
 export const TILE_WIDTH = 36;
 export const ROW_GAP = SPACE.sm;
 export const CARD_PADDING = SPACE.md;
 
-/** Generous widths, in ems: an average letter, the longest caption, and both tags side by side. */
+/** Generous widths, in ems: an average letter, each kind of caption, and both tags side by side. */
 const LETTER = 0.6;
-const CAPTION = 17;
+const CAPTIONS = { facts: 14.5, reason: 17, finish: 12, hint: 13.5 };
+export type Caption = keyof typeof CAPTIONS;
 const TAGS = 10;
 const WIDE_LETTERS = /[\u1100-\uffff]/;
 
-export type StepLayout = ReturnType<typeof stepLayout>;
+/** How many lines a caption gets in a row that is `ems` wide. */
+export const captionLines = (caption: Caption, ems: number): number =>
+  Math.ceil(CAPTIONS[caption] / ems);
 
 /**
  * Row heights are worked out, not measured, so that a list of 1,000 can open at its 600th book.
@@ -25,11 +28,14 @@ export function stepLayout({ steps, deadline }: Path, screenWidth: number, textS
   const smallLine = TYPE.caption.lineHeight * scale;
   const titleLine = TYPE.strong.lineHeight * scale;
   const titleEms = width / (TYPE.strong.fontSize * scale);
-  const maxTitleLines = scale > 1.4 ? 3 : 2;
+  const maxTitleLines = titleEms < 8 ? 3 : 2;
 
-  const captionLines = Math.ceil((CAPTION * small) / width);
+  const captionEms = width / small;
+  const facts = captionLines('facts', captionEms);
+  const reasons = captionLines('reason', captionEms);
+  const finishes = captionLines('finish', captionEms);
+  const hints = captionLines('hint', captionEms);
   const tagRows = TAGS * small + 2 * SPACE.gutter > width ? 2 : 1;
-  const caption = captionLines * smallLine;
   const tags = tagRows * (smallLine + TAG_FRAME + SPACE.xs) + SPACE.xs;
   const frame = 2 * (CARD_PADDING + 1) + ROW_GAP;
   const bannerHeight = Math.ceil(smallLine + SPACE.gutter);
@@ -39,13 +45,27 @@ export function stepLayout({ steps, deadline }: Path, screenWidth: number, textS
     const { title } = slot.book;
     const ems = title.length * (WIDE_LETTERS.test(title) ? 1 : LETTER);
     const titleLines = Math.min(maxTitleLines, Math.ceil(ems / titleEms));
-    const captions = 1 + (reason ? 1 : 0) + (hint ? 1 : 0) + (day === undefined ? 0 : 1);
-    const text = (isNext ? smallLine : 0) + titleLines * titleLine + tags + captions * caption;
+    const captions =
+      facts + (reason ? reasons : 0) + (hint ? hints : 0) + (day === undefined ? 0 : finishes);
+    const text = (isNext ? smallLine : 0) + titleLines * titleLine + tags + captions * smallLine;
     const height = Math.ceil(frame + text);
     const banners = (heading ? 1 : 0) + (deadline?.index === index ? 1 : 0);
     const row = { offset, length: height + banners * bannerHeight, height, titleLines };
     offset += row.length;
     return row;
   });
-  return { rows, captionLines, bannerHeight };
+  return { rows, captionEms, bannerHeight };
+}
+
+/** The row to open at: the one before the next book if both fit, or none if it is near the top. */
+export function openingIndex(
+  steps: Step[],
+  { rows }: ReturnType<typeof stepLayout>,
+  screenHeight: number,
+) {
+  const index = steps.findIndex((step) => step.isNext);
+  const room = screenHeight * 0.45;
+  const end = (rows[index]?.offset ?? 0) + (rows[index]?.length ?? 0);
+  if (index <= 0 || end <= room) return undefined;
+  return end - (rows[index - 1]?.offset ?? 0) <= room ? index - 1 : index;
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
 import { useColors } from '@/hooks/useColors';
-import { useTextScale } from '@/platform/textScale';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -15,7 +15,7 @@ const LONGEST_LARGE_VALUE = 5;
 /** Up to three large figures between thin rules; one under another when text is large. */
 export function Figures({ figures }: { figures: Figure[] }) {
   const { hairline } = useColors();
-  const stacked = useTextScale() > 1.4;
+  const stacked = useLargeText();
   const long = figures.some(({ value }) => value.length > LONGEST_LARGE_VALUE);
   return (
     <Card flush style={!stacked && styles.row}>

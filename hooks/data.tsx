@@ -1,5 +1,6 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { useMemo, useReducer, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useMemo, useReducer, type ReactNode } from 'react';
 
 import type { Store } from '@/actions/store';
 import { findLineup, type Library } from '@/rules/library';
@@ -31,6 +32,13 @@ export function DataProvider({ store, cache, children }: OpenDatabase & { childr
       </StoreContext>
     </QueryClientProvider>
   );
+}
+
+/** A screen that is out of sight catches up with a change after the one in view has drawn it. */
+export function ScreenData({ children }: { children: ReactNode }) {
+  const latest = useLibrary();
+  const deferred = useDeferredValue(latest);
+  return <LibraryContext value={useIsFocused() ? latest : deferred}>{children}</LibraryContext>;
 }
 
 export const useLineup = (listId: string | undefined) => findLineup(useLibrary(), listId);

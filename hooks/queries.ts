@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, queryOptions } from '@tanstack/react-query';
 
 import { readLibrary } from '@/actions/reads';
 import type { Store } from '@/actions/store';
@@ -6,6 +6,9 @@ import { applyChange } from '@/rules/change';
 import { patchLibrary } from '@/rules/library';
 import type { Row, Table } from '@/rules/model';
 import { matches, type Filter } from '@/storage/repository';
+
+// Without the default timer, a change and its toast are drawn in one frame.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export const libraryQuery = (store: Store) =>
   queryOptions({ queryKey: ['library'], queryFn: () => store.repository.read(readLibrary) });

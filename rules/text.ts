@@ -13,16 +13,18 @@ const STROKED: Record<string, string> = {
   œ: 'oe',
 };
 
+// Normalising is a native call on Hermes, and most text has no need of it.
+const withoutAccents = (text: string): string =>
+  /^[ -~]*$/.test(text)
+    ? text
+    : text
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[øłđıßæœ]/gi, (letter) => STROKED[letter.toLowerCase()] ?? letter)
+        .replace(/[‘’]/g, "'");
+
 /** The form in which text is searched and matched: no case, accents or stray spaces. */
-export const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđıßæœ]/g, (letter) => STROKED[letter] ?? letter)
-    .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+export const fold = (text: string): string => oneLine(withoutAccents(text).toLowerCase());
 
 /** An emoji is one character to a reader and to SQLite, but two to `length`. */
 export const characterCount = (text: string): number =>

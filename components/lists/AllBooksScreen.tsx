@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { addBooks } from '@/actions/books';
@@ -38,9 +38,8 @@ export function AllBooksScreen() {
   const [picked, setPicked] = useState<string[]>([]);
   const leave = useLeaveGuard(picked.length > 0);
 
-  const sought = useDeferredValue(query);
   const sorted = useMemo(() => browseBooks(books, sort), [books, sort]);
-  const found = useMemo(() => searchBooks(sorted, sought), [sorted, sought]);
+  const found = useMemo(() => searchBooks(sorted, query), [sorted, query]);
   const pick = useCallback(
     (id: string, on: boolean) =>
       setPicked((ids) => (on ? [...ids, id] : ids.filter((other) => other !== id))),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -25,8 +25,7 @@ export function ListsScreen() {
   const { lineups, books } = useLibrary();
   const [query, setQuery] = useState('');
   const [type, setType] = useState<ListType | null>(null);
-  const sought = useDeferredValue(query);
-  const found = useMemo(() => searchLists(lineups, sought, type), [lineups, sought, type]);
+  const found = useMemo(() => searchLists(lineups, query, type), [lineups, query, type]);
   const filters = [null, ...LIST_TYPES].map((value) => ({
     value,
     label: `${value ? LIST_TYPE_LABELS[value] : 'All'} ${say.number(searchLists(lineups, '', value).length)}`,

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { adoptOrder } from '@/actions/entries';
-import { updateList } from '@/actions/lists';
 import { AppText } from '@/components/ui/AppText';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -22,16 +21,17 @@ type Props = {
   list: List;
   steps: Step[];
   sort: SortKey | null;
+  onSwitch: (order: Order) => unknown;
   onSort: (sort: SortKey | null) => void;
 };
 
-export function OrderBar({ list, steps, sort, onSort }: Props) {
+export function OrderBar({ list, steps, sort, onSort, onSwitch }: Props) {
   const run = useRun();
   const sheets = useSheets();
 
   function show(activeOrder: Order | null) {
     onSort(null);
-    return activeOrder && run(updateList(list.id, { activeOrder }));
+    return activeOrder && onSwitch(activeOrder);
   }
 
   async function adopt() {

@@ -15,20 +15,21 @@ import type { ActionsFor, Move } from './useStepActions';
 
 /** A finger must travel this far before a drag takes it, so that a flick only scrolls. */
 const DRAG_SLOP = 12;
-const SETTLE = {
-  damping: 40,
-  mass: 0.4,
-  stiffness: 900,
-  overshootClamping: true,
-  energyThreshold: 1e-4,
-};
+/** A dropped row lands in about 60 ms: the new order waits for it. */
+const SETTLE = { damping: 24, mass: 0.4, stiffness: 900, overshootClamping: true };
 
 const keyOf = (step: Step) => step.slot.entry.id;
 
-type Props = { path: Path; header: ReactElement; actionsFor: ActionsFor; onMove: Move | null };
+type Props = {
+  path: Path;
+  header: ReactElement;
+  actionsFor: ActionsFor;
+  onMove: Move | null;
+  fromTop: boolean;
+};
 
 /** The only user of the drag library. */
-export function PathList({ path, header, actionsFor, onMove }: Props) {
+export function PathList({ path, header, actionsFor, onMove, fromTop }: Props) {
   const { steps, deadline } = path;
   const { width, height } = useWindowDimensions();
   const scale = useTextScale();
@@ -36,13 +37,22 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
   const list = useRef<FlatList<Step>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
 
-  const [opening] = useState(() => openingIndex(steps, layout, height / scale));
+  const [opening, setOpening] = useState(() =>
+    fromTop ? undefined : openingIndex(steps, layout, height / scale),
+  );
   const measured = headerHeight > 0;
   // The list's own first scroll may come before the header is measured, and fall short by it.
   useEffect(() => {
     if (measured && opening !== undefined)
       list.current?.scrollToIndex({ index: opening, animated: false });
   }, [measured, opening]);
+
+  // A list with an initial index takes offset 0 to mean "not there yet", and would stay blank.
+  const scrolled = useRef(false);
+  const onScroll = useCallback((offset: number) => {
+    if (offset === 0 && scrolled.current) setOpening(undefined);
+    scrolled.current ||= offset > 0;
+  }, []);
 
   const movable = onMove !== null;
   const renderItem = useCallback(
@@ -85,6 +95,7 @@ export function PathList({ path, header, actionsFor, onMove }: Props) {
         return { index, length, offset: offset + headerHeight };
       }}
       initialScrollIndex={opening}
+      onScrollOffsetChange={onScroll}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={3}

@@ -26,7 +26,7 @@ import { useStepActions } from './useStepActions';
 export function ReadingPath({ saved }: { saved: Lineup }) {
   const today = useToday();
   const sheets = useSheets();
-  const { lineup, move } = useReorder(saved);
+  const { lineup, move, switchOrder } = useReorder(saved);
   const [sort, setSort] = useState<SortKey | null>(null);
   const path = useMemo(() => readingPath(lineup, sort, today), [lineup, sort, today]);
   const listId = lineup.list.id;
@@ -45,7 +45,15 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
     },
     { icon: 'book-outline', title: 'Pick existing books', onPress: open('/books') },
   ];
-  const orderBar = <OrderBar list={lineup.list} steps={path.steps} sort={sort} onSort={setSort} />;
+  const orderBar = (
+    <OrderBar
+      list={lineup.list}
+      steps={path.steps}
+      sort={sort}
+      onSort={setSort}
+      onSwitch={switchOrder}
+    />
+  );
   // A pinned bar would leave large text no room for the books.
   const largeText = useLargeText();
   const empty = lineup.slots.length === 0;
@@ -90,6 +98,9 @@ export function ReadingPath({ saved }: { saved: Lineup }) {
         <>
           {!largeText && <Box style={[styles.bar, styles.pinned]}>{orderBar}</Box>}
           <PathList
+            // Another order starts afresh, at its own next book.
+            key={sort ?? lineup.list.activeOrder}
+            fromTop={sort !== null}
             path={path}
             header={
               <>

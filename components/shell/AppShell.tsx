@@ -9,7 +9,7 @@ import { CalendarProvider } from '@/hooks/calendar';
 import { DataProvider } from '@/hooks/data';
 import { SheetProvider } from '@/hooks/sheets';
 import { ToastProvider } from '@/hooks/toasts';
-import { useColors } from '@/hooks/useColors';
+import { ColorsProvider, useColors } from '@/hooks/useColors';
 import { useDatabase } from '@/hooks/useDatabase';
 
 import { Overlays } from './Overlays';
@@ -20,6 +20,14 @@ import { TroubleScreen } from './TroubleScreen';
 void SplashScreen.preventAutoHideAsync();
 
 export function AppShell() {
+  return (
+    <ColorsProvider>
+      <Shell />
+    </ColorsProvider>
+  );
+}
+
+function Shell() {
   const { canvas } = useColors();
   const { state, retry, startAgain } = useDatabase();
   useEffect(() => void setBackgroundColorAsync(canvas), [canvas]);

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACE } from '@/constants/metrics';
 import { useColors } from '@/hooks/useColors';
 
-/** A message that stands in for the whole app, so it uses none of the app's providers. */
+/** A message that stands in for the whole app, so it needs no data, toasts or sheets. */
 export function FullPage(props: ComponentProps<typeof EmptyState>) {
   const { canvas } = useColors();
   const { top, bottom } = useSafeAreaInsets();

@@ -1,10 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT, TYPE } from '@/constants/metrics';
-import { useEra } from '@/hooks/data';
+import { ScreenData, useEra } from '@/hooks/data';
 import { useColors } from '@/hooks/useColors';
 
 const TABS = [
@@ -20,7 +19,7 @@ export function MainTabs() {
   const [era] = useEra();
   return (
     <Tabs
-      screenLayout={({ children }) => <Fragment key={era}>{children}</Fragment>}
+      screenLayout={({ children }) => <ScreenData key={era}>{children}</ScreenData>}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

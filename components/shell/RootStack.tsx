@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ScreenData } from '@/hooks/data';
 import { useColors } from '@/hooks/useColors';
 import { SYSTEM_FONT } from '@/platform/font';
 
@@ -45,6 +46,7 @@ export function RootStack() {
   return (
     <ThemeProvider value={theme}>
       <Stack
+        screenLayout={({ children }) => <ScreenData>{children}</ScreenData>}
         screenOptions={{
           headerTitleAlign: 'center',
           headerLeft: backButton,

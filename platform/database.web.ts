@@ -5,7 +5,12 @@ const KEY = 'databasesSetAside';
 const setAsideCount = () => Number(localStorage.getItem(KEY));
 const nameOf = (index: number) => `reading-list-${index}.db`;
 
-export const connect = () => openDatabaseAsync(nameOf(setAsideCount()), { useNewConnection: true });
+export async function connect() {
+  const db = await openDatabaseAsync(nameOf(setAsideCount()), { useNewConnection: true });
+  // The browser has no shared memory for SQLite, which then allows WAL only under this lock.
+  await db.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return db;
+}
 
 /** expo-sqlite's worker never recovers from a failed start. */
 export const prepareRetry = (): void => location.reload();

@@ -75,6 +75,6 @@ export async function lift(page: Page, title: string | RegExp, distance: number)
   const box = (await row.boundingBox())!;
   await page.mouse.down();
   await page.waitForTimeout(600);
-  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, { steps: 30 });
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, { steps: 10 });
   await page.waitForTimeout(300);
 }

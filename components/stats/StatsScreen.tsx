@@ -1,17 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { StatusChip } from '@/components/book/StatusChip';
 import { GoalSheet } from '@/components/settings/GoalSheet';
-import { AppText } from '@/components/ui/AppText';
-import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figures } from '@/components/ui/Figures';
 import { Section } from '@/components/ui/Section';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { STATUS_LABELS } from '@/formats/labels';
 import { useSay, useToday } from '@/hooks/calendar';
 import { useLibrary } from '@/hooks/data';
 import { useSheets } from '@/hooks/sheets';
@@ -20,13 +15,13 @@ import {
   averageDays,
   booksPerMonth,
   pagesThisWeek,
-  statusCounts,
   yearsOnRecord,
   yearTotals,
 } from '@/rules/stats';
 
 import { GoalProgress } from './GoalProgress';
 import { MonthChart } from './MonthChart';
+import { StatusCounts } from './StatusCounts';
 
 export function StatsScreen() {
   const say = useSay();
@@ -38,7 +33,6 @@ export function StatsScreen() {
   const year = chosen ?? yearOf(today);
 
   const years = useMemo(() => yearsOnRecord(reads, pagesByDay, today), [reads, pagesByDay, today]);
-  const counts = useMemo(() => statusCounts(rows.books), [rows.books]);
   const months = useMemo(() => booksPerMonth(reads, year), [reads, year]);
   const average = useMemo(() => averageDays(reads, year), [reads, year]);
   const totals = yearTotals(reads, pagesByDay, year);
@@ -83,23 +77,7 @@ export function StatsScreen() {
           <MonthChart months={months} />
         </Section>
       )}
-      <Section icon="library" title="Books by status" note="Now">
-        <Card>
-          {counts.map(({ status, count }) => (
-            <Box
-              key={status}
-              row
-              accessible
-              role="group"
-              aria-label={`${STATUS_LABELS[status]}: ${say.count(count, 'book')}`}
-              style={{ justifyContent: 'space-between' }}
-            >
-              <StatusChip status={status} />
-              <AppText type="strong">{say.number(count)}</AppText>
-            </Box>
-          ))}
-        </Card>
-      </Section>
+      <StatusCounts books={rows.books} />
     </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { integrityFaults } from '@/rules/integrity';
-import { rowSchemas, SCHEMA_VERSION, TABLES, type Tables } from '@/rules/model';
+import { rowSchemas, SCHEMA_VERSION, TABLES, time, type Tables } from '@/rules/model';
 import { Refusal } from '@/rules/refusal';
 
 const APP = 'reading-list-planner';
@@ -10,7 +10,7 @@ export const MAX_BACKUP_BYTES = MAX_MEGABYTES * 1_000_000;
 
 const settingsSchema = rowSchemas.settings.omit({ id: true, schemaVersion: true });
 const envelope = z.object({ app: z.literal(APP), schemaVersion: z.int().min(1) });
-const details = z.object({ exportedAt: z.iso.datetime(), settings: settingsSchema });
+const details = z.object({ exportedAt: time, settings: settingsSchema });
 
 export type Backup = { exportedAt: string; tables: Tables };
 

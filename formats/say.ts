@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { dateOf, nthDay, yearOf, type Day } from '@/rules/days';
+import { nthDay, yearOf, type Day } from '@/rules/days';
 
 // The words are English on every device, so they take English plurals: French would say "0 book".
 const plurals = new Intl.PluralRules('en');
@@ -13,7 +13,11 @@ export function createSay(locale: string, today: Day) {
   // Formatters are slow to build on Hermes, and most screens need few of them.
   const dates = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
-    return (day: Day) => (format ??= new Intl.DateTimeFormat(locale, options)).format(dateOf(day));
+    return (day: Day) => {
+      // In UTC: a formatter keeps the zone it was built in, which is wrong after a flight.
+      format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      return format.format(new Date(day));
+    };
   };
   const shortDate = dates({ month: 'short', day: 'numeric' });
   const fullDate = dates({ year: 'numeric', month: 'short', day: 'numeric' });

@@ -15,7 +15,6 @@ export function useNote(bookId: string, stored: string) {
   /** Null when all that was typed is saved. */
   const [unsaved, setUnsaved] = useState<string | null>(null);
   const [problem, setProblem] = useState<'tooLong' | 'notSaved' | null>(null);
-  const [text, setText] = useState(stored);
   const waiting = useRef<string | null>(null);
 
   /** Resolves to whether everything is saved. */
@@ -48,10 +47,9 @@ export function useNote(bookId: string, stored: string) {
     // Refused whole: `maxLength` would cut a paste without a word.
     if (characterCount(typed) > LIMITS.note) return setProblem('tooLong');
     waiting.current = typed;
-    setText(typed);
     setUnsaved(typed);
     setProblem(null);
   }
 
-  return { text, edit, flush, problem, saved: unsaved === null };
+  return { text: unsaved ?? stored, edit, flush, problem, saved: unsaved === null };
 }

@@ -6,7 +6,7 @@ import { updateSettings } from '@/actions/settings';
 import { checkBackupSize, readBackup, type Backup } from '@/formats/backup';
 import { writeExport, type ExportRequest } from '@/formats/exports';
 import { deleteSetAside } from '@/platform/database';
-import { deleteExports, deletePickedCopies, pickFile, shareFile } from '@/platform/files';
+import { deleteCachedFiles, pickFile, shareFile } from '@/platform/files';
 import { emptyTables, type Table, type Tables } from '@/rules/model';
 import { attempt, type Attempt } from '@/rules/refusal';
 
@@ -53,9 +53,9 @@ export function useTransfer() {
     /** Null when the picker is cancelled. Nothing is written. */
     pickBackup: () =>
       guarded('Could not read that file.', async (): Promise<Attempt<ImportPreview> | null> => {
+        const file = await pickFile();
+        if (!file) return null;
         try {
-          const file = await pickFile();
-          if (!file) return null;
           const size = attempt(() => checkBackupSize(file.size));
           if (!size.ok) return size;
           const [text, present] = await Promise.all([
@@ -64,7 +64,7 @@ export function useTransfer() {
           ]);
           return attempt(() => ({ backup: readBackup(text), present }));
         } finally {
-          deletePickedCopies();
+          file.release();
         }
       }),
 
@@ -77,8 +77,7 @@ export function useTransfer() {
     async erase(): Promise<boolean> {
       if (!(await replaceWith(emptyTables()))) return false;
       await guarded('Your data is erased, but traces may remain in the app’s files.', async () => {
-        deleteExports();
-        deletePickedCopies();
+        deleteCachedFiles();
         await deleteSetAside();
         await store.repository.scrub();
         toaster.show({ message: 'All data erased' });

@@ -22,5 +22,6 @@ export function setDatabaseAside(): void {
 }
 
 export async function deleteSetAside(): Promise<void> {
+  if (!folder().exists) return;
   for (const file of folder().list()) if (file.name.startsWith(SET_ASIDE)) file.delete();
 }

@@ -1,11 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { OutgoingFile, PickedFile } from './fileTypes';
 
 const exportsFolder = () => new Directory(Paths.cache, 'exports');
-const pickerFolder = () => new Directory(Paths.cache, 'DocumentPicker');
 
 function remove(folder: Directory) {
   if (folder.exists) folder.delete();
@@ -24,14 +24,27 @@ export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise
 
 /** Null when the reader cancels or access is refused. */
 export async function pickFile(): Promise<PickedFile | null> {
-  // Any type: Android often reports a JSON file as application/octet-stream.
-  const result = await getDocumentAsync({ type: '*/*' }).catch(() => null);
+  const result = await getDocumentAsync({
+    // Android often reports a JSON file as application/octet-stream.
+    type: '*/*',
+    // iOS hands over a copy of its own, and a second one would hide where the first lies.
+    copyToCacheDirectory: Platform.OS !== 'ios',
+  }).catch(() => null);
   const asset = result?.assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { size: file.size, text: () => file.text() };
+  return {
+    size: file.size,
+    text: () => file.text(),
+    release() {
+      // The path is checked so that this can never be the reader's own file.
+      if (/\/(DocumentPicker|tmp\/[^/]+-Inbox)\/[^/]+$/.test(asset.uri)) file.delete();
+    },
+  };
 }
 
-export const deletePickedCopies = (): void => remove(pickerFolder());
-
-export const deleteExports = (): void => remove(exportsFolder());
+/** Exports, and any picked copy that was left when the app was closed mid-import. */
+export function deleteCachedFiles(): void {
+  remove(exportsFolder());
+  remove(new Directory(Paths.cache, 'DocumentPicker'));
+}

@@ -12,11 +12,14 @@ export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise
 
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  if (asset) URL.revokeObjectURL(asset.uri);
-  return asset?.file ?? null;
+  const file = asset?.file;
+  if (!file) return null;
+  return {
+    size: file.size,
+    text: () => file.text(),
+    release: () => URL.revokeObjectURL(asset.uri),
+  };
 }
 
-// The browser keeps no copies for the app.
-export const deletePickedCopies = (): void => undefined;
-
-export const deleteExports = (): void => undefined;
+/** The browser keeps no copies for the app. */
+export const deleteCachedFiles = (): void => undefined;

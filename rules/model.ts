@@ -20,7 +20,7 @@ export const ORDERS = ['mine', 'recommended'] as const;
 export const PACE_MODES = ['dailyPages', 'targetDate'] as const;
 
 const id = z.string().regex(/^[\w-]{1,64}$/, 'Not an id.');
-const time = z.iso.datetime();
+export const time = z.iso.datetime('Expected a time in UTC, such as 2027-01-06T09:30:00.000Z.');
 const count = z.int().min(0);
 const page = whole(0, LIMITS.totalPages);
 

@@ -1,7 +1,5 @@
 const collator = new Intl.Collator(undefined, { numeric: true });
 
-export const compareText = collator.compare;
-
 // These letters carry their accent in their shape, so normalising leaves it on.
 const STROKED: Record<string, string> = {
   ø: 'o',
@@ -48,7 +46,7 @@ export const oneLine = (text: string): string =>
  */
 export function textRanks(texts: (string | null)[]): (text: string | null) => number {
   const distinct = [...new Set(texts)].filter((text) => text !== null);
-  const sorted = [...new Set(distinct.map(nameKey))].sort(compareText);
+  const sorted = [...new Set(distinct.map(nameKey))].sort((a, b) => collator.compare(a, b));
   const places = new Map(sorted.map((key, place) => [key, place]));
   const ranks = new Map<string | null, number | undefined>(
     distinct.map((text) => [text, places.get(nameKey(text))]),

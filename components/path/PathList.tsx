@@ -18,6 +18,9 @@ const DRAG_SLOP = 12;
 /** A dropped row lands in about 60 ms: the new order waits for it. */
 const SETTLE = { damping: 24, mass: 0.4, stiffness: 900, overshootClamping: true };
 
+const SCREENFUL = 5;
+const SURE_TO_SCROLL = 8;
+
 const keyOf = (step: Step) => step.slot.entry.id;
 
 type Props = {
@@ -37,20 +40,18 @@ export function PathList({ path, header, actionsFor, onMove, fromTop }: Props) {
   const list = useRef<FlatList<Step>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
 
-  const [opening, setOpening] = useState(() =>
-    fromTop ? undefined : openingIndex(steps, layout, height / scale),
-  );
+  const [opening] = useState(() => (fromTop ? 0 : openingIndex(steps, layout, height / scale)));
   const measured = headerHeight > 0;
-  // The list's own first scroll may come before the header is measured, and fall short by it.
   useEffect(() => {
-    if (measured && opening !== undefined)
-      list.current?.scrollToIndex({ index: opening, animated: false });
+    if (measured && opening > 0) list.current?.scrollToIndex({ index: opening, animated: false });
   }, [measured, opening]);
 
-  // A list with an initial index takes offset 0 to mean "not there yet", and would stay blank.
+  // A list that skips rows takes offset 0 to mean "not there yet" and leaves them blank. So only a
+  // list that is sure to scroll skips them, and only until it is back at the top.
+  const [skipping, setSkipping] = useState(opening >= SURE_TO_SCROLL);
   const scrolled = useRef(false);
   const onScroll = useCallback((offset: number) => {
-    if (offset === 0 && scrolled.current) setOpening(undefined);
+    if (offset === 0 && scrolled.current) setSkipping(false);
     scrolled.current ||= offset > 0;
   }, []);
 
@@ -94,9 +95,9 @@ export function PathList({ path, header, actionsFor, onMove, fromTop }: Props) {
         const { offset = 0, length = 0 } = layout.rows[index] ?? {};
         return { index, length, offset: offset + headerHeight };
       }}
-      initialScrollIndex={opening}
+      initialScrollIndex={skipping ? opening : undefined}
       onScrollOffsetChange={onScroll}
-      initialNumToRender={5}
+      initialNumToRender={SCREENFUL + (opening < SURE_TO_SCROLL ? opening : 0)}
       maxToRenderPerBatch={4}
       windowSize={3}
       activationDistance={DRAG_SLOP}

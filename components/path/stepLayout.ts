@@ -57,7 +57,7 @@ export function stepLayout({ steps, deadline }: Path, screenWidth: number, textS
   return { rows, captionEms, bannerHeight };
 }
 
-/** The row to open at: the one before the next book if both fit, or none if it is near the top. */
+/** The row to open at: the one before the next book if both fit, or the first if it is near the top. */
 export function openingIndex(
   steps: Step[],
   { rows }: ReturnType<typeof stepLayout>,
@@ -66,6 +66,6 @@ export function openingIndex(
   const index = steps.findIndex((step) => step.isNext);
   const room = screenHeight * 0.45;
   const end = (rows[index]?.offset ?? 0) + (rows[index]?.length ?? 0);
-  if (index <= 0 || end <= room) return undefined;
+  if (index <= 0 || end <= room) return 0;
   return end - (rows[index - 1]?.offset ?? 0) <= room ? index - 1 : index;
 }

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -5,6 +7,8 @@ import { Screen } from '@/components/ui/Screen';
 import { goBack } from './RootStack';
 
 export function GoneScreen({ what = 'page' }: { what?: 'book' | 'list' | 'page' }) {
+  // A screen that deleted its own subject is already sliding away.
+  if (!useIsFocused()) return null;
   return (
     <Screen>
       <EmptyState

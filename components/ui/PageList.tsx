@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, Platform, StyleSheet, type FlatListProps } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
 
@@ -8,6 +8,8 @@ export function PageList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      // A number pad has no key that closes it. A browser would blur on any scroll.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={5}

@@ -40,6 +40,8 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const COUNT = String.raw`\d{1,3}(?:[.,]\d{1,3})?`;
 export const RANGE = new RegExp(String.raw`^#? ?${NUMBER} ?[-–—] ?#?\d`);
 
+/** A rule, or the fence around a block of Markdown. */
+export const DECORATION = /^([-=_*~#.•:·\s]+|```\w*)$/;
 const BULLET = /^(?:[-*+–—] |[•◦▪●○‣·・☐☑✓✔] ?)(?:\[[ xX]?\] )?/;
 const VOLUME = new RegExp(
   String.raw`^(?:[#＃] ?(${NUMBER})(?:[.):]| [-–—])? |(?:book|vol\.?|volume) (${NUMBER})(?:[.):]| ?[-–—]) )(?=\S)`,
@@ -89,7 +91,7 @@ export function readSuffixes(line: PastedLine): PastedLine {
 }
 
 export function readLine(raw: string): PastedLine {
-  if (/^[-=_*~#.•\s]+$/.test(raw)) return blankLine(raw, 'Has no title');
+  if (DECORATION.test(raw)) return blankLine(raw, 'Has no title');
   if (/:$|^#{1,6} \D/.test(raw)) return blankLine(raw, 'Looks like a heading');
   const line = readSuffixes({ ...blankLine(raw), title: raw.replace(BULLET, '') });
 

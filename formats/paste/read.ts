@@ -1,6 +1,6 @@
 import { readDecimal } from '@/rules/fields';
 import { Refusal } from '@/rules/refusal';
-import { oneLine } from '@/rules/text';
+import { oneLine, storable } from '@/rules/text';
 
 import { blankLine, readLine, type PastedLine } from './line';
 import { readTable } from './table';
@@ -47,7 +47,9 @@ function withAuthors(lines: PastedLine[]): PastedLine[] {
 export function readPaste(pasted: string): PastedLine[] {
   const tooLong = new Refusal(`Paste up to ${MAX_LINES} lines at a time.`);
   if (pasted.length > MAX_LINES * MAX_LINE_LENGTH) throw tooLong;
-  const text = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(/\ufeff/g, '');
+  const text = storable(pasted)
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/\ufeff/g, '');
   const raws = text.split('\n').map(oneLine).filter(Boolean);
   if (raws.length > MAX_LINES) throw tooLong;
   const overlong = raws.findIndex((raw) => raw.length > MAX_LINE_LENGTH);

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { readDecimal, readWhole } from '@/rules/fields';
 import { fold, oneLine } from '@/rules/text';
 
-import { blankLine, RANGE, readRole, readSuffixes, type PastedLine } from './line';
+import { blankLine, DECORATION, RANGE, readRole, readSuffixes, type PastedLine } from './line';
 
 type Field = 'title' | 'author' | 'seriesName' | 'seriesNumber' | 'ordinal' | 'totalPages' | 'role';
 type Columns = Partial<Record<Field, number>>;
@@ -43,7 +43,7 @@ function guessColumns(rows: string[][]): Columns {
     const cells = rows.map((row) => withoutUnit(row[index] ?? '')).filter(Boolean);
     if (cells.length === 0) continue;
     const values = cells
-      .map((cell) => readWhole(cell) || readDecimal(cell))
+      .map((cell) => readWhole(cell) || readDecimal(cell) || Number(cell))
       .filter(Number.isFinite);
     const leading = texts.length === 3;
     // A leading column of large numbers holds titles such as 1984, not volumes.
@@ -76,7 +76,7 @@ function split(text: string, delimiter: string): string[][] {
 function readRow(cells: string[], columns: Columns): PastedLine {
   const cell = (field: Field) => cells[columns[field] ?? -1] ?? '';
   const raw = cells.filter(Boolean).join(' · ');
-  if (cells.every((value) => /^[-: ]*$/.test(value))) return blankLine(raw, 'Has no title');
+  if (DECORATION.test(raw)) return blankLine(raw, 'Has no title');
   if (readHeader(cells)) return blankLine(raw, 'Header row');
   if (cell('title') === '') return blankLine(raw, 'Has no title');
   if (/^totals?:?$/i.test(cell('title'))) return blankLine(raw, 'Looks like a total');
@@ -94,6 +94,13 @@ function readRow(cells: string[], columns: Columns): PastedLine {
   };
 }
 
+const readRows = (rows: string[][], start: number, columns: Columns): PastedLine[] =>
+  rows.map((cells, index) =>
+    index < start
+      ? blankLine(cells.filter(Boolean).join(' · '), 'Above the table')
+      : readRow(cells, columns),
+  );
+
 const HEADER_SEARCH_ROWS = 12;
 
 /** Commas are common in titles, so they split only rows of one width that end in a number. */
@@ -109,21 +116,20 @@ export function readTable(text: string): PastedLine[] | null {
     const rows = split(text, delimiter);
     const headerAt = rows.slice(0, HEADER_SEARCH_ROWS).findIndex(readHeader);
     const columns = readHeader(rows[headerAt] ?? []);
-    if (!columns) continue;
-    return rows.map((cells, index) =>
-      index < headerAt
-        ? blankLine(cells.filter(Boolean).join(' · '), 'Above the header row')
-        : readRow(cells, columns),
-    );
+    if (columns) return readRows(rows, headerAt, columns);
   }
   for (const delimiter of delimiters) {
     const rows = split(text, delimiter);
     // Word puts a tab after each bullet or "1.", which does not make a table.
     const wide = rows.filter((row) => row.filter((cell) => /[^-*•◦▪·]/.test(cell)).length > 1);
     const listed = wide.every((row) => /^\(?[\d.,]+[.)]$/.test(row[0] ?? '') && row.length === 2);
-    if (delimiter === '\t' ? wide.length * 2 >= rows.length && !listed : looksDelimited(rows)) {
+    if (
+      delimiter === '\t'
+        ? (wide.length > 1 || wide.length * 2 >= rows.length) && !listed
+        : looksDelimited(rows)
+    ) {
       const columns = guessColumns(wide);
-      return rows.map((cells) => readRow(cells, columns));
+      return readRows(rows, rows.indexOf(wide[0] ?? []), columns);
     }
   }
   return null;

@@ -151,6 +151,15 @@ test('in a list of 500 the last book goes to the top in 2 taps, and the list ope
   await expect(control(page, 'B500 · 1 of 500')).toBeInViewport();
 });
 
+test('a short list that opens near its end still shows its first books', async ({ page }) => {
+  await numberedList(page, 4);
+  await tap(page, 'Actions: B3', 'I’ve read up to here');
+  await expect(control(page, 'B4 · Next up')).toBeVisible();
+  await page.reload();
+  await expect(control(page, 'B4 · Next up')).toBeInViewport({ ratio: 1 });
+  expect(await pathTitles(page)).toEqual(['B1', 'B2', 'B3', 'B4']);
+});
+
 test('from launch, today’s goal takes 1 tap and any other page 2', async ({ page }) => {
   await page.clock.setSystemTime(SHOWCASE_NOW);
   await page.goto('/');

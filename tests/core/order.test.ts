@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { hintPhrase, landingPhrase, reasonPhrase } from '@/formats/phrases';
 import { createSay } from '@/formats/say';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { checkRow, previewRows, rowProblem } from '@/formats/paste/preview';
 import { readPaste } from '@/formats/paste/read';
@@ -36,6 +36,7 @@ test.each([
   ['Dune (Dune #2) – 1,200 pp.', 'Dune|2|1,200|Dune'],
   ['Dune (320 pages)', 'Dune|1|320'],
   ['Fahrenheit 451 256 pages', 'Fahrenheit 451|1|256'],
+  ['Dune - 320 pages\0', 'Dune|1|320'],
   ['300 - 88 pages', '300|1|88'],
   ['3、三体', '三体|3'],
   ['12. 1984', '1984|12'],
@@ -104,7 +105,7 @@ describe('spreadsheet rows', () => {
     ['Pages\tAUTHOR\t Title \n412\tHerbert\tDune\n\t\t\n1,200\tOrwell\t1984', ['Header row']],
     [
       'My books\n\nTitle;Author;Pages\nDune;Herbert;412\n1984;Orwell;1,200',
-      ['Above the header row', 'Header row'],
+      ['Above the table', 'Header row'],
     ],
     ['Title,Author,Number of Pages\n"Dune",Herbert,412\n1984,Orwell,"1,200"', ['Header row']],
     [
@@ -112,6 +113,21 @@ describe('spreadsheet rows', () => {
       ['Header row', 'Has no title'],
     ],
   ])('%j', (text, skipped) => expect(fields(text)).toEqual([...skipped, ...BOOKS]));
+
+  test('a title or a Markdown fence around rows with no header is not a book', () => {
+    expect(fields('```tsv\nMy books\t\nDune\t412\nEmma\t474\n```', theme)).toEqual([
+      'Above the table',
+      'Above the table',
+      'Dune||412',
+      'Emma||474',
+      'Has no title',
+    ]);
+  });
+
+  test('a number in a form that is not read is reported, not replaced', () => {
+    const [row] = rows('Dune\t2.5E+00\t412\nEmma\t3.0E+00\t474');
+    expect(rowProblem(checkRow(row, NOTHING, [], theme))).toMatch(/^Series number/);
+  });
 
   test('a stray quotation mark swallows no row', () => {
     expect(fields('"Repent\t100\nDune\t412', theme)).toEqual(['"Repent||100', 'Dune||412']);

@@ -237,6 +237,14 @@ describe('notes', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('stay current when the same book is open twice in the stack', async () => {
+    await openBook((id) => saveNote(id, 'old'));
+    await tap('Saga', 'One');
+    await type({ 'Review notes': 'new' });
+    await tap('Back', 'Back');
+    expect(field('Review notes').props.value).toBe('new');
+  });
+
   test('a paste past 20,000 characters is refused whole', async () => {
     await openBook((id) => saveNote(id, 'kept'));
     await type({ 'Review notes': 'x'.repeat(20_001) });

@@ -148,5 +148,5 @@ test.each([
   else seesNo(/Nothing was changed|Could not/);
   if (controls('Cancel').length > 0) await tap('Cancel');
   expect(stored()).toEqual(before);
-  expect(device.files().filter((file) => file.includes('cache'))).toEqual([]);
+  expect(device.files().filter((file) => !file.includes('SQLite'))).toEqual([]);
 });

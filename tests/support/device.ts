@@ -104,10 +104,11 @@ export const sharing = {
 };
 
 export const documentPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory }) {
     if (device.toPick instanceof Error) throw device.toPick;
     if (device.toPick === null) return { canceled: true, assets: null };
-    const uri = path.join(device.root, 'cache/DocumentPicker/copy.bin');
+    const folder = copyToCacheDirectory ? 'cache/DocumentPicker' : 'tmp/app-Inbox';
+    const uri = path.join(device.root, folder, 'copy.bin');
     fs.mkdirSync(path.dirname(uri), { recursive: true });
     fs.writeFileSync(uri, device.toPick);
     return { canceled: false, assets: [{ uri, mimeType: 'application/octet-stream' }] };

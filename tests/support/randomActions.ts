@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addBooks, deleteBook, updateBook } from '@/actions/books';
 import { adoptOrder, moveEntry, removeEntry } from '@/actions/entries';

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { restore } from '../../scripts/browser';
 import { SHOWCASE_NOW, showcaseBackup } from '../../scripts/showcase';

@@ -7,6 +7,7 @@ export { expect };
 /** Every test fails on a request to another origin, and on an error in the page. */
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
       const server = await serveBuild();
       await provide(server);

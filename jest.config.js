@@ -12,7 +12,10 @@ const phone = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { configFile: './babel.config.js', caller: { name: 'metro', bundler: 'jest', platform } },
+      {
+        configFile: './babel.config.js',
+        caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+      },
     ],
   },
   setupFilesAfterEnv: ['<rootDir>/tests/support/offline.ts', '<rootDir>/tests/support/phone.ts'],

@@ -84,7 +84,8 @@ function createTransaction(db: Connection): Transaction {
 }
 
 async function prepare(db: Connection, migrations: string[]): Promise<void> {
-  await db.execAsync('PRAGMA busy_timeout = 2000');
+  // The default 2 MB cache thrashes on the indexes of a large import.
+  await db.execAsync('PRAGMA busy_timeout = 2000; PRAGMA cache_size = -16000');
   // Look before the first write, so that a database this app cannot use stays as it was found.
   const version = await storedVersion(db);
   if (version > migrations.length) throw new StorageError('newer');

@@ -18,6 +18,8 @@ export type PreviewRow = {
   /** Null until the reader ticks or unticks it. */
   included: boolean | null;
   asNew: boolean;
+  /** The line named its volume, rather than being counted. */
+  numbered: boolean;
 };
 
 /** Asked once, for the lines that have none. */
@@ -55,7 +57,14 @@ export function previewRows(lines: PastedLine[], lineup: Lineup): PreviewRow[] {
       ...{ title, author, seriesName, seriesNumber, totalPages },
       role: role ?? roleForNumber(readDecimal(seriesNumber)),
     };
-    return { key, draft, skipped, included: null, asNew: false };
+    return {
+      key,
+      draft,
+      skipped,
+      included: null,
+      asNew: false,
+      numbered: lines[key]?.seriesNumber !== '',
+    };
   });
 }
 
@@ -103,7 +112,11 @@ export function checkRow(
   const twin = byTitle(books)
     .get(titleOf(row.draft))
     ?.find(
-      (book) => agrees(book.author, draft.author) && agrees(book.seriesName, draft.seriesName),
+      (book) =>
+        agrees(book.author, draft.author) &&
+        agrees(book.seriesName, draft.seriesName) &&
+        // Volumes of a comic often share one title.
+        (!row.numbered || [null, readDecimal(draft.seriesNumber)].includes(book.seriesNumber)),
     );
   const reused = row.asNew ? undefined : twin;
   const inList = reused !== undefined && bookIdsIn(lineup).has(reused.id);

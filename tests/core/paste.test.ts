@@ -156,6 +156,12 @@ test('a title in the library is offered, unless it is another author’s', () =>
   expect(checkRow(row, { ...NOTHING, author: 'Mori' }, books, theme).twin).toBeUndefined();
 });
 
+test('another volume with the same title is a new book', () => {
+  const books = lineupOf([{ title: 'Saga', seriesNumber: 1 }]).slots.map((slot) => slot.book);
+  const twins = rows('#1 Saga\n#2 Saga').map((row) => checkRow(row, NOTHING, books, theme).twin);
+  expect(twins).toEqual([books[0], undefined]);
+});
+
 test('over 1,000 lines are refused', () => {
   expect(readPaste('a\n\n'.repeat(1000))).toHaveLength(1000);
   expect(() => readPaste('a\n'.repeat(1001))).toThrow('Paste up to 1000 lines');

@@ -23,9 +23,11 @@ export const bylinePhrase = (book: Book, say: Say): string =>
 export const pagePhrase = (book: Book, say: Say): string =>
   `Page ${say.number(book.currentPage)} of ${say.number(book.totalPages)}`;
 
+export const priorityPhrase = (book: Book): string => `${PRIORITY_LABELS[book.priority]} priority`;
+
 export const detailPhrase = (book: Book): string =>
   dotted(
-    `${PRIORITY_LABELS[book.priority]} priority`,
+    priorityPhrase(book),
     book.difficulty !== null && `Difficulty ${book.difficulty} of 5`,
     book.topics.join(', '),
   );
@@ -53,7 +55,7 @@ export function reasonPhrase(reason: Reason, book: Book, say: Say): string {
   switch (reason.kind) {
     case 'theme': {
       const difficulty = book.difficulty ? `difficulty ${book.difficulty}` : 'no difficulty set';
-      return `${PRIORITY_LABELS[book.priority]} priority, ${difficulty}`;
+      return `${priorityPhrase(book)}, ${difficulty}`;
     }
     case 'main':
       return `${role} ${say.volume(book.seriesNumber ?? 0)}`;

@@ -6,6 +6,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import sirv from 'sirv';
 
+import { labelPattern } from './labelPattern';
+
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
@@ -37,10 +39,8 @@ export async function serveBuild() {
   return { url, stop: () => void server.close().closeAllConnections() };
 }
 
-/** A control by its name. A string matches the start of the name, up to a word's end. */
 export function control(page: Page, name: string | RegExp) {
-  const escaped = String(name).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  const pattern = typeof name === 'string' ? new RegExp(`^${escaped}($|[,:]| ·)`) : name;
+  const pattern = labelPattern(name);
   const [first, ...others] = (['button', 'radio', 'tab', 'checkbox', 'switch'] as const).map(
     (role) => page.getByRole(role, { name: pattern }),
   );

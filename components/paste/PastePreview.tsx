@@ -44,7 +44,7 @@ export function PastePreview({ lineup, firstRows, onEditText, onAdded }: Props) 
   const [rows, setRows] = useState(firstRows);
   /** The rows that stopped the last attempt to add. */
   const [flagged, setFlagged] = useState<number[]>([]);
-  const [{ author, seriesName, totalPages }] = useState(() => bookDraft(seriesDefaults(lineup)));
+  const { author, seriesName, totalPages } = bookDraft(seriesDefaults(lineup));
   const form = useForm(sharedForm, { author, seriesName, totalPages });
 
   const shared = useDeferredValue(form.draft);

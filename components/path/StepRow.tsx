@@ -13,8 +13,8 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SHADOW, SPACE } from '@/constants/metrics';
-import { PRIORITY_LABELS, ROLE_LABELS, STATUS_LABELS } from '@/formats/labels';
-import { dotted, finishPhrase, hintPhrase, reasonPhrase } from '@/formats/phrases';
+import { ROLE_LABELS, STATUS_LABELS } from '@/formats/labels';
+import { dotted, finishPhrase, hintPhrase, priorityPhrase, reasonPhrase } from '@/formats/phrases';
 import { useSay } from '@/hooks/calendar';
 import { useSheets } from '@/hooks/sheets';
 import { useColors } from '@/hooks/useColors';
@@ -55,10 +55,7 @@ export const StepRow = memo(function StepRow(props: Props) {
   const colors = useColors();
   const sheets = useSheets();
 
-  const facts = dotted(
-    say.count(book.totalPages, 'page'),
-    `${PRIORITY_LABELS[book.priority]} priority`,
-  );
+  const facts = dotted(say.count(book.totalPages, 'page'), priorityPhrase(book));
   const captions: [string, Caption, ColorName][] = [[facts, 'facts', 'inkSoft']];
   if (reason) captions.push([reasonPhrase(reason, book, say), 'reason', 'inkSoft']);
   if (day !== undefined)

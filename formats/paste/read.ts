@@ -60,8 +60,10 @@ export function readPaste(pasted: string): PastedLine[] {
   }
   if (raws.length === 0) throw new Refusal('Paste or type at least one title.');
 
+  const table = readTable(text);
+  if (table) return table;
   const lines = raws.map((raw, index) =>
     index === 0 && /^(book )?titles?$/i.test(raw) ? blankLine(raw, 'Header row') : readLine(raw),
   );
-  return readTable(text) ?? withAuthors(withBareOrdinals(lines));
+  return withAuthors(withBareOrdinals(lines));
 }

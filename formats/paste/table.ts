@@ -73,9 +73,11 @@ function split(text: string, delimiter: string): string[][] {
   return rows.map((row) => row.map(oneLine)).filter((row) => row.some(Boolean));
 }
 
+const rawText = (cells: string[]) => cells.filter(Boolean).join(' · ');
+
 function readRow(cells: string[], columns: Columns): PastedLine {
   const cell = (field: Field) => cells[columns[field] ?? -1] ?? '';
-  const raw = cells.filter(Boolean).join(' · ');
+  const raw = rawText(cells);
   if (DECORATION.test(raw)) return blankLine(raw, 'Has no title');
   if (readHeader(cells)) return blankLine(raw, 'Header row');
   if (cell('title') === '') return blankLine(raw, 'Has no title');
@@ -96,9 +98,7 @@ function readRow(cells: string[], columns: Columns): PastedLine {
 
 const readRows = (rows: string[][], start: number, columns: Columns): PastedLine[] =>
   rows.map((cells, index) =>
-    index < start
-      ? blankLine(cells.filter(Boolean).join(' · '), 'Above the table')
-      : readRow(cells, columns),
+    index < start ? blankLine(rawText(cells), 'Above the table') : readRow(cells, columns),
   );
 
 const HEADER_SEARCH_ROWS = 12;
@@ -111,15 +111,15 @@ const looksDelimited = (rows: string[][]): boolean =>
 
 /** Reads rows copied from a spreadsheet; null when the text is not a table. */
 export function readTable(text: string): PastedLine[] | null {
-  const delimiters = ['\t', ';', ',', '|'].filter((delimiter) => text.includes(delimiter));
-  for (const delimiter of delimiters) {
-    const rows = split(text, delimiter);
+  const readings = ['\t', ';', ',', '|']
+    .filter((delimiter) => text.includes(delimiter))
+    .map((delimiter) => ({ delimiter, rows: split(text, delimiter) }));
+  for (const { rows } of readings) {
     const headerAt = rows.slice(0, HEADER_SEARCH_ROWS).findIndex(readHeader);
     const columns = readHeader(rows[headerAt] ?? []);
     if (columns) return readRows(rows, headerAt, columns);
   }
-  for (const delimiter of delimiters) {
-    const rows = split(text, delimiter);
+  for (const { delimiter, rows } of readings) {
     // Word puts a tab after each bullet or "1.", which does not make a table.
     const wide = rows.filter((row) => row.filter((cell) => /[^-*•◦▪·]/.test(cell)).length > 1);
     const listed = wide.every((row) => /^\(?[\d.,]+[.)]$/.test(row[0] ?? '') && row.length === 2);

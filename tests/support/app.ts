@@ -4,6 +4,7 @@ import { AppState, Platform } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { dateOf } from '@/rules/days';
+import { labelPattern } from '@/scripts/labelPattern';
 import { openSqlite } from '@/storage/sqlite';
 
 import { TODAY, world } from './builders';
@@ -41,13 +42,9 @@ export async function restart(initialUrl = '/', now = new Date()) {
   await launch(initialUrl, now);
 }
 
-const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-const named = (name) =>
-  typeof name === 'string' ? new RegExp(`^${escaped(name)}($|[,:]| ·)`) : name;
-
 /** The controls in reach whose label is, or starts with, `name`. */
 export const controls = (name) =>
-  screen.queryAllByLabelText(named(name)).filter((node) => node.props.onClick);
+  screen.queryAllByLabelText(labelPattern(name)).filter((node) => node.props.onClick);
 
 export function control(name) {
   const [found] = controls(name);
